@@ -1,0 +1,4 @@
+export * from './fields';
+export * from './records';
+export * from './versions';
+export * from './vocabulary';

@@ -1,0 +1,4 @@
+export * from './blades';
+export * from './items';
+export * from './shaves';
+export * from './sync';

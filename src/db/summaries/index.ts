@@ -1,0 +1,2 @@
+export * from './item-summary';
+export * from './shave-summary';
