@@ -1,0 +1,51 @@
+import { useCallback, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Toast } from '../toast/Toast';
+import { HasOverlayContext, SetOverlayContext } from './overlay-context';
+
+type Props = { children: ReactNode };
+
+/**
+ * Draws sheets over `children`. React Native's Modal does not fit: iOS presents only one at a time,
+ * it hides toasts, and it blocks the camera from opening while it closes.
+ */
+export const OverlayHost = ({ children }: Props) => {
+  const insets = useSafeAreaInsets();
+  const [overlays, setOverlays] = useState(new Map<string, ReactNode>());
+  const hasOverlay = overlays.size > 0;
+
+  const setOverlay = useCallback((id: string, content: ReactNode) => {
+    setOverlays((current) => {
+      const next = new Map(current);
+      if (content === null) next.delete(id);
+      else next.set(id, content);
+      return next;
+    });
+  }, []);
+
+  return (
+    <SetOverlayContext value={setOverlay}>
+      <HasOverlayContext value={hasOverlay}>
+        <View aria-hidden={hasOverlay} collapsable={false} className="flex-1">
+          {children}
+        </View>
+        {[...overlays].map(([id, content], index) => (
+          <View
+            key={id}
+            aria-hidden={index < overlays.size - 1}
+            collapsable={false}
+            className="absolute inset-0"
+          >
+            {content}
+          </View>
+        ))}
+        {hasOverlay && (
+          <View className="absolute inset-x-0" style={{ top: insets.top }}>
+            <Toast />
+          </View>
+        )}
+      </HasOverlayContext>
+    </SetOverlayContext>
+  );
+};

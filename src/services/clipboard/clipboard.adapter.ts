@@ -1,0 +1,8 @@
+import { setStringAsync } from 'expo-clipboard';
+import type { Clipboard } from './clipboard';
+
+export const expoClipboard: Clipboard = {
+  copyText: async (text) => {
+    if (!(await setStringAsync(text))) throw new Error('setStringAsync returned false');
+  },
+};

@@ -1,0 +1,5 @@
+import type { OutgoingFile } from '../sharing/sharing';
+
+export type PhotoLibrary = {
+  saveImage(file: OutgoingFile): Promise<'saved' | 'denied'>;
+};

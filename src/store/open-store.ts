@@ -1,0 +1,21 @@
+import { openConnection } from '../db/connection';
+import type { Services } from '../services/services';
+import { createAppStore } from './create-store';
+import { startPremium } from './premium';
+import type { BackgroundTask } from './types';
+
+const BACKGROUND_TASKS: BackgroundTask[] = [startPremium()];
+
+/** Opens the database, builds the store over it and starts the background tasks. */
+export const openStore = async (services: Services) => {
+  const connection = await openConnection(await services.openDatabase());
+  const store = createAppStore(services, connection);
+  const stopFunctions = BACKGROUND_TASKS.map((task) => store.dispatch(task));
+  return {
+    store,
+    close: () => {
+      for (const stopTask of stopFunctions) stopTask();
+      return connection.close();
+    },
+  };
+};

@@ -1,0 +1,2 @@
+export { photoEndpoints } from './photo-endpoints';
+export { saveImageToLibrary, savePhotoToLibrary } from './save-to-library';

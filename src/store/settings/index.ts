@@ -1,0 +1,2 @@
+export { selectDefaultThreshold, selectSettings, settingsChanged } from './settings-slice';
+export { setDefaultThreshold, storedSettings, updateSettings } from './update-settings';

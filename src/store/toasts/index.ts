@@ -1,0 +1,2 @@
+export { showToast, type ToastAction } from './show-toast';
+export { selectToast, toastClosed } from './toast-slice';
