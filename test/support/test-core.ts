@@ -1,9 +1,9 @@
-import { openBetterSqliteDriver } from '../../dev/node/better-sqlite-driver';
-import { openNodeCore } from '../../dev/node/open-node-core';
+import { openBetterSqliteDriver } from '../../dev/stand-ins/better-sqlite-driver';
+import { openDevCore } from '../../dev/open-dev-core';
 import { createSeededRandom } from '../../dev/sample-data/seeded-random';
 import { createRecord } from '../../src/db/records';
 import { DEFAULT_BLADE_THRESHOLD } from '../../src/domain/blades/wear';
-import { createBlankItem } from '../../src/domain/items';
+import { buildItem, buildLoad, buildShave } from './builders';
 import { createTestClock } from './test-clock';
 
 /**
@@ -17,8 +17,7 @@ export const createTestCore = async ({
   ...overrides
 } = {}) => {
   const settings = { tier, defaultThreshold: DEFAULT_BLADE_THRESHOLD };
-  const core = await openNodeCore({
-    driver,
+  const core = await openDevCore(driver, {
     clock,
     getRandom: createSeededRandom(1),
     getTier: () => settings.tier,
@@ -27,6 +26,7 @@ export const createTestCore = async ({
   });
 
   const getResult = async (action, input?) => (await core.runAction(action, input)).result;
+  const seedRecord = (kind, fields) => getResult((tx) => createRecord(tx, kind, fields));
 
   return {
     ...core,
@@ -36,48 +36,11 @@ export const createTestCore = async ({
     /** Runs `action` and returns its result without the revisions. */
     getResult,
     readTable: (table) => core.runQuery(({ db }) => db.select().from(table)),
-    seedItem: (category, name, fields = {}) =>
-      getResult((tx) =>
-        createRecord(tx, 'item', {
-          ...createBlankItem(category),
-          name,
-          createdAt: tx.now,
-          ...fields,
-        }),
-      ),
-    seedLoad: (razor, blade, fields = {}) =>
-      getResult((tx) =>
-        createRecord(tx, 'bladeLoad', {
-          pieceId: tx.createId(),
-          razorId: razor.id,
-          bladeId: blade.id,
-          loadedAt: tx.now,
-          removedAt: null,
-          endReason: null,
-          startUses: null,
-          threshold: settings.defaultThreshold,
-          remindersOff: false,
-          openedByShaveId: null,
-          replacedLoadId: null,
-          ...fields,
-        }),
-      ),
-    seedShave: (usedItems, fields = {}) =>
-      getResult((tx) =>
-        createRecord(tx, 'shave', {
-          performedAt: tx.now,
-          utcOffsetMinutes: clock.utcOffsetMinutes,
-          area: 'face',
-          items: usedItems.map(({ id, category }) => ({ itemId: id, slot: category })),
-          bladeLoadId: null,
-          setting: null,
-          passes: 3,
-          rating: null,
-          notes: null,
-          photoKey: null,
-          createdAt: tx.now,
-          ...fields,
-        }),
-      ),
+    seedItem: (category, name, fields?) =>
+      seedRecord('item', buildItem(category, name, fields, clock.now())),
+    seedLoad: (razor, blade, fields?) =>
+      seedRecord('bladeLoad', buildLoad(razor, blade, fields, clock.now())),
+    seedShave: (usedItems, fields?) =>
+      seedRecord('shave', buildShave(usedItems, fields, clock.now())),
   };
 };

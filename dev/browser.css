@@ -1,0 +1,16 @@
+/* Browser defaults that a phone does not have. */
+:root {
+  color-scheme: dark;
+  background: #07100c;
+}
+
+* {
+  scrollbar-width: none;
+  font-variant-ligatures: none !important;
+}
+
+input,
+textarea {
+  outline: none;
+  caret-color: #5cf2a6;
+}

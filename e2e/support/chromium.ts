@@ -1,0 +1,24 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+const findChromium = () => {
+  const directories = (process.env.PATH ?? '').split(path.delimiter);
+  const candidates = EXECUTABLE_NAMES.flatMap((name) =>
+    directories.map((directory) => path.join(directory, name)),
+  );
+  const executablePath = process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
+  if (!executablePath) throw new Error('Chromium is not on PATH. Install it or set CHROMIUM_PATH.');
+  return executablePath;
+};
+
+export const LAUNCH_OPTIONS = {
+  executablePath: findChromium(),
+  args: [
+    '--disable-background-networking',
+    '--disable-component-update',
+    '--disable-quic',
+    '--disable-sync',
+  ],
+};

@@ -1,0 +1,3 @@
+import { serveWebExport } from '../../dev/serve-web-export';
+
+serveWebExport(Number(process.argv[2]));

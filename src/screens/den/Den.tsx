@@ -1,0 +1,3 @@
+import { TabScreen } from '../../components';
+
+export const Den = () => <TabScreen />;

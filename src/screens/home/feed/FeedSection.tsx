@@ -1,0 +1,3 @@
+import { Section } from '../../../components';
+
+export const FeedSection = () => <Section title="New today" />;

@@ -1,0 +1,9 @@
+export { Browser } from './browser/Browser';
+export { Den } from './den/Den';
+export { History } from './history/History';
+export { Home } from './home/Home';
+export { ImportCsv } from './import-csv/ImportCsv';
+export { Settings } from './settings/Settings';
+export { Share } from './share/Share';
+export { Stats } from './stats/Stats';
+export { Upgrade } from './upgrade/Upgrade';

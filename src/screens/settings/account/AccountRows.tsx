@@ -1,0 +1,3 @@
+import { TreeRow } from '../../../components';
+
+export const AccountRows = () => <TreeRow label="Sync" value="Off" isLast />;
