@@ -7,3 +7,4 @@ const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="1024" height="1024" 
 </svg>`;
 
 sharp(Buffer.from(svg)).flatten({ background: COLORS.ground }).toFile('assets/icon.png');
+sharp(Buffer.from(svg)).resize(64).png().toFile('dev/public/favicon.ico');
