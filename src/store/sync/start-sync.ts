@@ -1,0 +1,3 @@
+import type { BackgroundTask } from '../types';
+
+export const startSync = (): BackgroundTask => () => () => {};
