@@ -10,6 +10,10 @@ const INITIAL_STATE = {
   /** What the store says that the user owns. */
   tier: 'free' as Tier,
   purchaseOutcome: 'success' as 'success' | 'cancelled' | 'pending' | 'error',
+  premiumExpiresAt: null as number | null,
+  /** A subscription bought on another phone, which only the Restore button finds. */
+  hasRestorablePurchase: false,
+  isStoreUnavailable: false,
   isOffline: false,
   notificationPermission: 'undetermined' as NotificationPermission,
   isCameraDenied: false,

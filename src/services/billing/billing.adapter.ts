@@ -1,9 +1,6 @@
-import type { Billing } from './billing';
+import { createStoreBilling } from '../../../modules/store-billing';
 
-const rejectWithoutStore = () => Promise.reject(new Error('No store billing module is linked'));
+/** The subscription's id in both App Store Connect and the Play Console. */
+const PREMIUM_PRODUCT_ID = 'app.thirdpass.premium';
 
-export const storeBilling: Billing = {
-  getOffer: rejectWithoutStore,
-  purchase: rejectWithoutStore,
-  restore: rejectWithoutStore,
-};
+export const storeBilling = createStoreBilling(PREMIUM_PRODUCT_ID);

@@ -1,11 +1,19 @@
 /** `expiresAt` is null where the store does not reveal it. */
 export type Entitlement = { isPremium: boolean; expiresAt: number | null };
 
-/** `price` is localized by the store. `period` is an ISO 8601 duration such as P1Y. */
-export type Offer = { price: string; period: string };
+export type Period = { count: number; unit: 'day' | 'week' | 'month' | 'year' };
 
+/** `price` is localized by the store, and charged once every `period`. */
+export type Offer = { price: string; period: Period };
+
+/** `pending` means that a payment awaits approval. `cancelled` means that the user closed the store's prompt. */
+export type BillingResult =
+  (Entitlement & { status: 'completed' | 'pending' }) | { status: 'cancelled' };
+
+/** Each call rejects when the store fails or cannot be reached. */
 export type Billing = {
   getOffer(): Promise<Offer>;
-  purchase(): Promise<Entitlement>;
-  restore(): Promise<Entitlement>;
+  purchase(): Promise<BillingResult>;
+  /** Unless `isSilent`, the store may prompt for a password, so the user must have asked for it. */
+  restore(options: { isSilent: boolean }): Promise<BillingResult>;
 };
