@@ -1,13 +1,11 @@
-import { Sheet, Text } from '../../components';
-import { useAppDispatch, useAppSelector } from '../../hooks';
-import { selectUpgradeRequest, upgradeClosed } from '../../store/premium';
+import { useAppSelector } from '../../hooks';
+import { selectUpgradeRequest } from '../../store/premium';
+import { UpgradeSheet } from './UpgradeSheet';
+import { useIsBrowserOpen } from './useIsBrowserOpen';
 
+/** Mounted once, above the navigator. Hiding the sheet for Terms or Privacy leaves its request open. */
 export const Upgrade = () => {
-  const dispatch = useAppDispatch();
-  if (!useAppSelector(selectUpgradeRequest)) return null;
-  return (
-    <Sheet title="Third Pass Premium" onClose={() => dispatch(upgradeClosed())}>
-      <Text>That needs Premium.</Text>
-    </Sheet>
-  );
+  const request = useAppSelector(selectUpgradeRequest);
+  const isBrowserOpen = useIsBrowserOpen();
+  return request && !isBrowserOpen ? <UpgradeSheet capability={request.capability} /> : null;
 };
