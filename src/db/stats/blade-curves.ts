@@ -1,0 +1,44 @@
+import { and, count, eq, isNotNull, isNull, sql } from 'drizzle-orm';
+import type { StatsFilter } from '../../domain/stats/filter';
+import { buildRatingCurve } from '../../domain/stats/rating-curve';
+import { groupBy } from '../../utils/collections';
+import { isIn } from '../bulk-sql';
+import type { Database } from '../connection';
+import { bladeLoads, items, shaves } from '../schema';
+import { matchesFilter } from './shave-filter';
+
+export type BladeCurve = Awaited<ReturnType<typeof listBladeCurves>>[number];
+
+const listUsePoints = (db: Database, filter: StatsFilter) =>
+  db
+    .select({
+      bladeId: bladeLoads.bladeId,
+      // A live shave with a load always has a use number.
+      useNumber: sql<number>`${shaves.bladeUseNumber}`,
+      ratedCount: count(),
+      ratingSum: sql<number>`sum(${shaves.rating})`,
+      squaredRatingSum: sql<number>`sum(${shaves.rating} * ${shaves.rating})`,
+    })
+    .from(shaves)
+    .innerJoin(bladeLoads, eq(bladeLoads.id, shaves.bladeLoadId))
+    .where(and(matchesFilter(filter), isNotNull(shaves.rating)))
+    .groupBy(bladeLoads.bladeId, shaves.bladeUseNumber)
+    .orderBy(bladeLoads.bladeId, shaves.bladeUseNumber);
+
+/** Rating by use number for each blade item, the one with the most rated shaves first. */
+export const listBladeCurves = async (db: Database, filter: StatsFilter) => {
+  const pointsByBlade = groupBy(await listUsePoints(db, filter), ({ bladeId }) => bladeId);
+  const blades = await db
+    .select({
+      id: items.id,
+      brand: items.brand,
+      name: items.name,
+      bladeThreshold: items.bladeThreshold,
+    })
+    .from(items)
+    .where(and(isIn(items.id, pointsByBlade.keys()), isNull(items.deletedAt)))
+    .orderBy(items.nameKey, items.id);
+  return blades
+    .map((blade) => ({ blade, ...buildRatingCurve(pointsByBlade.get(blade.id) ?? []) }))
+    .sort((a, b) => b.ratedCount - a.ratedCount);
+};

@@ -1,0 +1,82 @@
+import { millisecondsInDay } from 'date-fns/constants';
+import {
+  and,
+  avg,
+  count,
+  eq,
+  gte,
+  inArray,
+  isNotNull,
+  isNull,
+  or,
+  sql,
+  type SQL,
+} from 'drizzle-orm';
+import {
+  getFirstDay,
+  getScopeCategories,
+  type ScopedFilter,
+  type StatsFilter,
+} from '../../domain/stats/filter';
+import { MIN_RATED_SHAVES } from '../../domain/stats/ratings';
+import type { Database } from '../connection';
+import { items, shaveItems, shaves } from '../schema';
+import { matchesFilter } from './shave-filter';
+
+export type ItemStats = Awaited<ReturnType<typeof listItemStats>>[number];
+
+/** An instant that precedes the period in every time zone. It only narrows the index scan. */
+const getLowerBound = ({ period, today }: StatsFilter) => {
+  const firstDay = getFirstDay(period, today);
+  return firstDay ? Date.parse(firstDay) - millisecondsInDay : 0;
+};
+
+/** Grouping before the join to `items` reads `shave_items_by_item` in order, with no sort. */
+const selectUsage = (db: Database, filter: StatsFilter, isInScope: SQL | undefined) =>
+  db
+    .select({
+      itemId: shaveItems.itemId,
+      shaveCount: count().as('shave_count'),
+      ratedCount: count(shaves.rating).as('rated_count'),
+      averageRating: avg(shaves.rating).as('average_rating'),
+    })
+    .from(shaveItems)
+    // A cross join fixes the join order in SQLite.
+    .crossJoin(shaves)
+    .where(
+      and(
+        inArray(shaveItems.itemId, db.select({ id: items.id }).from(items).where(isInScope)),
+        gte(shaveItems.usedAt, getLowerBound(filter)),
+        eq(shaves.id, shaveItems.shaveId),
+        matchesFilter(filter),
+      ),
+    )
+    .groupBy(shaveItems.itemId)
+    .as('usage');
+
+/** The items of `scope` that are active or were used in the filtered shaves, in name order. */
+export const listItemStats = (db: Database, { filter, scope }: ScopedFilter) => {
+  const isInScope = and(
+    isNull(items.deletedAt),
+    inArray(items.category, getScopeCategories(scope)),
+  );
+  const usage = selectUsage(db, filter, isInScope);
+  return db
+    .select({
+      id: items.id,
+      category: items.category,
+      brand: items.brand,
+      name: items.name,
+      status: items.status,
+      lastUsedDay: items.lastUsedDay,
+      shaveCount: sql<number>`coalesce(${usage.shaveCount}, 0)`,
+      ratedCount: sql<number>`coalesce(${usage.ratedCount}, 0)`,
+      averageRating: sql<number | null>`
+        iif(${usage.ratedCount} >= ${MIN_RATED_SHAVES}, ${usage.averageRating}, null)
+      `,
+    })
+    .from(items)
+    .leftJoin(usage, eq(usage.itemId, items.id))
+    .where(and(isInScope, or(eq(items.status, 'active'), isNotNull(usage.itemId))))
+    .orderBy(items.nameKey, items.id);
+};

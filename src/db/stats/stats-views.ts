@@ -1,0 +1,38 @@
+import type { ScopedFilter, StatsFilter } from '../../domain/stats/filter';
+import { assertAllowed } from '../../domain/tier';
+import type { QueryContext } from '../context';
+import { listBladeCurves } from './blade-curves';
+import { listBladeLives } from './blade-lives';
+import { listItemStats } from './item-stats';
+import { listPairings } from './pairings';
+import { getTimeline, getTotals, hasAnyShave } from './shave-totals';
+
+// One query per view, so that a view's figures describe the same state and appear together.
+
+export const getOverviewStats = async (
+  { db, getTier }: QueryContext,
+  { filter, scope }: ScopedFilter,
+) => {
+  assertAllowed(getTier(), { name: 'stats' });
+  return {
+    isLogEmpty: !(await hasAnyShave(db)),
+    totals: await getTotals(db, filter),
+    timeline: await getTimeline(db, filter),
+    curves: await listBladeCurves(db, filter),
+    items: await listItemStats(db, { filter, scope }),
+  };
+};
+
+export const getGearStats = async ({ db, getTier }: QueryContext, input: ScopedFilter) => {
+  assertAllowed(getTier(), { name: 'stats' });
+  return { items: await listItemStats(db, input) };
+};
+
+export const getBladeStats = async ({ db, getTier }: QueryContext, filter: StatsFilter) => {
+  assertAllowed(getTier(), { name: 'stats' });
+  return {
+    curves: await listBladeCurves(db, filter),
+    lives: await listBladeLives(db, filter),
+    pairings: await listPairings(db, filter),
+  };
+};
