@@ -1,0 +1,3 @@
+export * from './format-post';
+export * from './post-formats';
+export * from './shared-shave';
