@@ -1,4 +1,3 @@
-import type { SkImage } from '@shopify/react-native-skia';
 import type { SharedShave } from '../../domain/post';
 import { COLORS } from '../../theme/tokens';
 import { IMAGE_SIZE } from '../layout/geometry';

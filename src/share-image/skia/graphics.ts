@@ -1,5 +1,4 @@
 import type * as ReactNativeSkia from '@shopify/react-native-skia';
-import type { SkCanvas } from '@shopify/react-native-skia';
 import type { Point } from '../layout/geometry';
 import type { Typesetter } from './typesetter';
 
@@ -19,7 +18,7 @@ export type SkiaModule = Pick<
 export type Resource = { dispose(): void };
 
 export type Graphics = SkiaModule & {
-  canvas: SkCanvas;
+  canvas: ReactNativeSkia.SkCanvas;
   typesetter: Typesetter;
   /** Returns `resource`, and disposes of it when the image is finished. */
   trackResource<Tracked extends Resource>(resource: Tracked): Tracked;
