@@ -1,5 +1,6 @@
 import type { Connection } from './connection';
 import type { Action, Environment, Query, Revision, Transaction } from './context';
+import { rearmReminders } from './derived/rearm-reminders';
 import { recomputeDerived } from './derived/recompute-derived';
 
 /** An action's result, and the `revisions` that `undoRevisions` takes to reverse it. */
@@ -24,6 +25,7 @@ export const createCore = (connection: Connection, environment: Environment) => 
       };
       const result = await action(tx, input);
       await recomputeDerived(tx);
+      await rearmReminders(db);
       return { result, revisions: tx.revisions };
     }),
 

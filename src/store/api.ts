@@ -10,7 +10,7 @@ export const api = createApi({
   baseQuery: fakeBaseQuery<Failure>(),
   // One shave changes items, blades and history alike, so all records share a tag. Only the focused
   // screen subscribes, which keeps a refetch to a few queries.
-  tagTypes: ['records', 'photos'],
+  tagTypes: ['records', 'photos', 'reminders'],
   endpoints: () => ({}),
 });
 

@@ -2,9 +2,11 @@ import { openConnection } from '../db/connection';
 import type { Services } from '../services/services';
 import { createAppStore } from './create-store';
 import { startPremium } from './premium';
+import { startReminders } from './reminders';
+import { startSync } from './sync';
 import type { BackgroundTask } from './types';
 
-const BACKGROUND_TASKS: BackgroundTask[] = [startPremium()];
+const BACKGROUND_TASKS: BackgroundTask[] = [startPremium(), startReminders(), startSync()];
 
 /** Opens the database, builds the store over it and starts the background tasks. */
 export const openStore = async (services: Services) => {

@@ -1,20 +1,11 @@
 import type { BladeLoadRecord } from '@third-pass/protocol';
-import { and, eq, isNull, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import { compareLoads, countUses } from '../../domain/blades/ledger';
-import { isDue } from '../../domain/blades/wear';
-import { groupBy } from '../../utils/collections';
 import { isIn, upsertRows } from '../bulk-sql';
 import type { Database } from '../connection';
 import type { Transaction } from '../context';
-import { bladeLoads, bladePieces, shaves, type BladePiece } from '../schema';
-
-/** A deleted load counts as live while a live shave refers to it. */
-export const IS_LIVE_LOAD = sql`(
-  blade_loads.deleted_at is null or exists (
-    select 1 from shaves referrer
-    where referrer.blade_load_id = blade_loads.id and referrer.deleted_at is null
-  )
-)`;
+import { bladeLoads, bladePieces, type BladePiece } from '../schema';
+import { readLedgers } from './read-ledgers';
 
 const findStalePieceIds = async (db: Database, { loadIds, pieceIds }: Transaction['stale']) => {
   if (loadIds.size === 0) return pieceIds;
@@ -24,20 +15,6 @@ const findStalePieceIds = async (db: Database, { loadIds, pieceIds }: Transactio
     .where(isIn(bladeLoads.id, loadIds));
   return new Set([...pieceIds, ...loads.map(({ pieceId }) => pieceId)]);
 };
-
-const listLedgerShaves = (db: Database, pieceIds: Iterable<string>) =>
-  db
-    .select({
-      id: shaves.id,
-      performedAt: shaves.performedAt,
-      createdAt: shaves.createdAt,
-      storedUseNumber: shaves.bladeUseNumber,
-      pieceId: bladeLoads.pieceId,
-    })
-    .from(bladeLoads)
-    .innerJoin(shaves, and(eq(shaves.bladeLoadId, bladeLoads.id), isNull(shaves.deletedAt)))
-    .where(isIn(bladeLoads.pieceId, pieceIds))
-    .orderBy(bladeLoads.pieceId, shaves.performedAt);
 
 type Renumbering = [shaveId: string, useNumber: number | undefined];
 
@@ -74,11 +51,7 @@ export const recomputeBladePieces = async (db: Database, stale: Transaction['sta
   const pieceIds = await findStalePieceIds(db, stale);
   if (pieceIds.size === 0) return [];
 
-  const loads = await db
-    .select()
-    .from(bladeLoads)
-    .where(and(isIn(bladeLoads.pieceId, pieceIds), IS_LIVE_LOAD));
-  const shavesByPiece = groupBy(await listLedgerShaves(db, pieceIds), ({ pieceId }) => pieceId);
+  const ledgers = await readLedgers(db, pieceIds);
   const previousPieces = await db
     .delete(bladePieces)
     .where(isIn(bladePieces.id, pieceIds))
@@ -89,19 +62,17 @@ export const recomputeBladePieces = async (db: Database, stale: Transaction['sta
 
   const pieces: BladePiece[] = [];
   const renumberings: Renumbering[] = [];
-  for (const [pieceId, pieceLoads] of groupBy(loads, (load) => load.pieceId)) {
-    const pieceShaves = shavesByPiece.get(pieceId) ?? [];
-    const { uses, useNumbers } = countUses(pieceLoads, pieceShaves);
-    for (const { id, storedUseNumber } of pieceShaves) {
+  for (const [pieceId, { loads, shaves }] of ledgers) {
+    const { uses, useNumbers } = countUses(loads, shaves);
+    for (const { id, storedUseNumber } of shaves) {
       if (useNumbers.get(id) !== storedUseNumber) renumberings.push([id, useNumbers.get(id)]);
     }
-    const piece = {
-      ...summarizeLoads(pieceLoads),
+    pieces.push({
+      ...summarizeLoads(loads),
       uses,
-      lastUsedAt: pieceShaves.at(-1)?.performedAt ?? null,
-    };
-    // A blade that is no longer due re-arms its reminder.
-    pieces.push({ ...piece, reminded: remindedIds.has(pieceId) && isDue(piece) });
+      lastUsedAt: shaves.at(-1)?.performedAt ?? null,
+      reminded: remindedIds.has(pieceId),
+    });
   }
 
   await upsertRows(db, bladePieces, [bladePieces.id], pieces);

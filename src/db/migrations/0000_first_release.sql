@@ -17,6 +17,7 @@ CREATE TABLE `blade_loads` (
 --> statement-breakpoint
 CREATE INDEX `blade_loads_by_piece` ON `blade_loads` (`piece_id`,`loaded_at`);--> statement-breakpoint
 CREATE INDEX `blade_loads_by_razor` ON `blade_loads` (`razor_id`,`loaded_at`);--> statement-breakpoint
+CREATE INDEX `blade_loads_by_razor_end` ON `blade_loads` (`razor_id`,`removed_at`);--> statement-breakpoint
 CREATE TABLE `blade_pieces` (
 	`id` text PRIMARY KEY NOT NULL,
 	`load_id` text NOT NULL,
@@ -36,7 +37,8 @@ CREATE TABLE `blade_pieces` (
 --> statement-breakpoint
 CREATE INDEX `blade_pieces_by_state` ON `blade_pieces` (`state`,`razor_id`);--> statement-breakpoint
 CREATE INDEX `blade_pieces_by_razor` ON `blade_pieces` (`razor_id`,`is_open`);--> statement-breakpoint
-CREATE INDEX `blade_pieces_by_blade` ON `blade_pieces` (`blade_id`,`first_loaded_at`);--> statement-breakpoint
+CREATE INDEX `blade_pieces_by_blade` ON `blade_pieces` (`blade_id`,`state`);--> statement-breakpoint
+CREATE INDEX `blade_pieces_to_rearm` ON `blade_pieces` (`reminded`) WHERE reminded = 1 and (uses < threshold or reminders_off = 1);--> statement-breakpoint
 CREATE TABLE `item_scent_tags` (
 	`item_id` text NOT NULL,
 	`position` integer NOT NULL,

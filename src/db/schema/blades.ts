@@ -1,4 +1,5 @@
 import { END_REASONS } from '@third-pass/protocol';
+import { sql } from 'drizzle-orm';
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { createSyncedColumns } from './synced-columns';
 
@@ -21,8 +22,11 @@ export const bladeLoads = sqliteTable(
   (table) => [
     index('blade_loads_by_piece').on(table.pieceId, table.loadedAt),
     index('blade_loads_by_razor').on(table.razorId, table.loadedAt),
+    index('blade_loads_by_razor_end').on(table.razorId, table.removedAt),
   ],
 );
+
+export const IS_REMINDED_BUT_NOT_DUE = sql`reminded = 1 and (uses < threshold or reminders_off = 1)`;
 
 /** One row per physical blade, derived from its loads and shaves. It never syncs. */
 export const bladePieces = sqliteTable(
@@ -51,7 +55,8 @@ export const bladePieces = sqliteTable(
   (table) => [
     index('blade_pieces_by_state').on(table.state, table.razorId),
     index('blade_pieces_by_razor').on(table.razorId, table.isOpen),
-    index('blade_pieces_by_blade').on(table.bladeId, table.firstLoadedAt),
+    index('blade_pieces_by_blade').on(table.bladeId, table.state),
+    index('blade_pieces_to_rearm').on(table.reminded).where(IS_REMINDED_BUT_NOT_DUE),
   ],
 );
 

@@ -1,17 +1,27 @@
 import { items } from '../schema';
 
-/** The selection behind every chip, row and card that shows an item. */
-export const itemSummaryColumns = {
-  id: items.id,
-  category: items.category,
-  brand: items.brand,
-  name: items.name,
-  status: items.status,
-  format: items.format,
-  rating: items.rating,
-  imageKey: items.imageKey,
-  useCount: items.useCount,
-  lastUsedDay: items.lastUsedDay,
+type SummaryKey =
+  | 'id'
+  | 'category'
+  | 'brand'
+  | 'name'
+  | 'status'
+  | 'format'
+  | 'rating'
+  | 'imageKey'
+  | 'useCount'
+  | 'lastUsedDay';
+
+/** `table` is `items` or an alias of it. */
+export const pickItemSummaryColumns = <Table extends Record<SummaryKey, unknown>>(
+  table: Table,
+): Pick<Table, SummaryKey> => {
+  const { id, category, brand, name, status, format, rating, imageKey, useCount, lastUsedDay } =
+    table;
+  return { id, category, brand, name, status, format, rating, imageKey, useCount, lastUsedDay };
 };
 
-export type ItemSummary = Pick<typeof items.$inferSelect, keyof typeof itemSummaryColumns>;
+/** The selection behind every chip, row and card that shows an item. */
+export const itemSummaryColumns = pickItemSummaryColumns(items);
+
+export type ItemSummary = Pick<typeof items.$inferSelect, SummaryKey>;

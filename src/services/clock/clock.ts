@@ -1,4 +1,4 @@
-import { toLocalDay } from '../../domain/local-time';
+import { shiftDay, toInstant, toLocalDay, type LocalDay } from '../../domain/local-time';
 
 export type Clock = {
   /** Milliseconds since the Unix epoch. */
@@ -10,3 +10,17 @@ export type Clock = {
 /** The calendar day of `instant` in the phone's time zone. */
 export const getLocalDay = (clock: Clock, instant = clock.now()) =>
   toLocalDay(instant, clock.getUtcOffsetMinutes(instant));
+
+/** The instant at which the phone's time zone shows `time` (HH:mm) on `day`. */
+export const getLocalInstant = (clock: Clock, day: LocalDay, time: string) => {
+  // The offset depends on the instant, so an estimate comes first. It matters near a clock change.
+  const estimate = toInstant(day, time, clock.getUtcOffsetMinutes(toInstant(day, time, 0)));
+  return toInstant(day, time, clock.getUtcOffsetMinutes(estimate));
+};
+
+/** The next instant at which the phone's time zone shows `time` (HH:mm). */
+export const getNextOccurrence = (clock: Clock, time: string) => {
+  const today = getLocalDay(clock);
+  const instant = getLocalInstant(clock, today, time);
+  return instant > clock.now() ? instant : getLocalInstant(clock, shiftDay(today, 1), time);
+};

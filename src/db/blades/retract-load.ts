@@ -1,0 +1,39 @@
+import type { BladeLoadRecord } from '@third-pass/protocol';
+import type { Transaction } from '../context';
+import { readLedger } from '../derived/read-ledgers';
+import { recomputeDerived } from '../derived/recompute-derived';
+import { deleteRecord, updateRecord } from '../records';
+import { findNextLoad, findResumableLoad } from './find-loads';
+
+/**
+ * Deletes a load that no shave and no later load builds on, and reverses what opening it did.
+ * Returns false, having changed nothing, when something does build on it.
+ */
+export const retractLoad = async (tx: Transaction, load: BladeLoadRecord) => {
+  const { loads, shaves } = await readLedger(tx.db, load.pieceId);
+  if (loads.at(-1)?.id !== load.id || shaves.some(({ loadId }) => loadId === load.id)) return false;
+
+  await deleteRecord(tx, 'bladeLoad', load.id);
+  const wasOpen = load.removedAt === null;
+
+  const replaced = await findResumableLoad(tx, load.replacedLoadId);
+  if (replaced) {
+    await updateRecord(tx, 'bladeLoad', replaced.id, {
+      removedAt: load.removedAt,
+      endReason: wasOpen ? null : replaced.endReason,
+    });
+  }
+
+  const source = loads.at(-2);
+  if (source && !wasOpen) {
+    await updateRecord(tx, 'bladeLoad', source.id, { endReason: load.endReason });
+  } else if (
+    source?.endReason === 'moved' &&
+    !(await findNextLoad(tx, source.razorId, source.loadedAt))
+  ) {
+    await updateRecord(tx, 'bladeLoad', source.id, { removedAt: null, endReason: null });
+  }
+
+  await recomputeDerived(tx);
+  return true;
+};

@@ -1,0 +1,23 @@
+import { getHomeBlades, listEmptyRazors } from './blades/blade-queries';
+import type { QueryContext } from './context';
+import { countItemsByCategory } from './items/item-lists';
+import { getTopShave } from './shaves/repeat-shave';
+import { findLatestShave } from './shaves/shave-queries';
+
+/** What a user who has not logged a shave yet has already set up. */
+const getFirstSteps = async (context: QueryContext) => ({
+  hasRazor: (await countItemsByCategory(context)).razor !== undefined,
+  emptyRazor: (await listEmptyRazors(context)).at(0),
+});
+
+export const getHome = async (context: QueryContext) => {
+  const topShave = await getTopShave(context);
+  const hasShaved = topShave !== null || (await findLatestShave(context)) !== null;
+  return {
+    blades: await getHomeBlades(context),
+    topShave,
+    firstSteps: hasShaved ? null : await getFirstSteps(context),
+  };
+};
+
+export type HomeData = Awaited<ReturnType<typeof getHome>>;
