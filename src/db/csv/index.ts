@@ -1,0 +1,2 @@
+export { exportCsv } from './export-csv';
+export { importCsv, previewImport } from './import-csv';
