@@ -1,0 +1,2 @@
+export { applyImport, loadPreview, readDocument, type ProgressObserver } from './import-csv';
+export { shareCsv } from './share-csv';
