@@ -42,3 +42,10 @@ test('accounts for every rating within the maximum number of ranges', () => {
     }),
   );
 });
+
+test.each([
+  [[4, 4], false],
+  [[4, 4, 4], true],
+])('with the ratings %j at each use, hasComparableUses is %s', (ratings, expected) => {
+  expect(buildRatingCurve(buildUsePoints([ratings, ratings])).hasComparableUses).toBe(expected);
+});

@@ -1,5 +1,11 @@
 import { findLastGoodUse } from './rating-drop';
-import { MIN_RATED_SHAVES, poolRatings, type RatingTotals, type UsePoint } from './ratings';
+import {
+  hasEnoughRatings,
+  MIN_RATED_SHAVES,
+  poolRatings,
+  type RatingTotals,
+  type UsePoint,
+} from './ratings';
 import { sumBy } from './sum-by';
 
 export const MAX_RANGE_COUNT = 10;
@@ -12,6 +18,8 @@ export type RatingCurve = {
   ratedCount: number;
   /** The use after which ratings clearly drop, if they do. No range spans it. */
   lastGoodUse: number | null;
+  /** Whether at least two use numbers have enough ratings to be compared. */
+  hasComparableUses: boolean;
   ranges: UseRange[];
 };
 
@@ -34,5 +42,6 @@ export const buildRatingCurve = (points: readonly UsePoint[]): RatingCurve => {
       Object.assign(range, poolRatings([range, totals]), { lastUse: useNumber });
     else ranges.push({ ...totals, firstUse: useNumber, lastUse: useNumber });
   }
-  return { ratedCount, lastGoodUse, ranges };
+  const hasComparableUses = points.filter(hasEnoughRatings).length >= 2;
+  return { ratedCount, lastGoodUse, hasComparableUses, ranges };
 };

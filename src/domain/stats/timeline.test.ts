@@ -58,3 +58,8 @@ test('27 years keep the years without shaves, and each year keeps its months', (
     0, 3, 0, 0, 0, 0, 0, 0, 0, 0, 0, 4,
   ]);
 });
+
+test('the current year has no future months', () => {
+  const { years } = buildMonthlyTimeline(toCounts({ '2020-01': 1 }), buildFilter('allTime'));
+  expect(years.at(-1).months).toEqual([{ month: '2027-01', shaveCount: 0 }]);
+});

@@ -1,3 +1,4 @@
+import { monthsInYear } from 'date-fns/constants';
 import { createRange } from '../../utils/collections';
 import type { LocalDay } from '../local-time';
 import {
@@ -59,16 +60,15 @@ export const buildMonthlyTimeline = (
     : getEarlier(shiftMonth(lastMonth, 1 - MIN_MONTH_COUNT), monthCounts[0]?.date);
 
   const years = createRange(toYear(firstMonth), toYear(lastMonth)).map((year) => {
-    const months = createRange(1, 12)
+    const months = createRange(1, monthsInYear)
       .map((monthNumber) => `${year}-${String(monthNumber).padStart(2, '0')}`)
+      .filter((month) => month <= lastMonth)
       .map((month) => ({ month, shaveCount: countByMonth.get(month) ?? 0 }));
     return { year, months, shaveCount: sumBy(months, 'shaveCount') };
   });
   if (period === 'allTime' && shiftMonth(firstMonth, MAX_MONTH_COUNT) <= lastMonth)
     return { unit: 'year', years };
 
-  const months = years
-    .flatMap((year) => year.months)
-    .filter(({ month }) => month >= firstMonth && month <= lastMonth);
+  const months = years.flatMap((year) => year.months).filter(({ month }) => month >= firstMonth);
   return { unit: 'month', months };
 };
