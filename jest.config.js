@@ -9,6 +9,7 @@ const createPhoneProject = (platform, testMatch) => ({
   testMatch,
   modulePathIgnorePatterns,
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/support/setup-phone.js'],
+  setupFilesAfterEnv: ['<rootDir>/test/support/setup-testing-library.js'],
   transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
     pattern.replace('(?!(', `(?!(${ESM_PACKAGES}|`),
   ),

@@ -1,21 +1,34 @@
 import * as Expo from 'expo-notifications';
+import { Platform } from 'react-native';
 import type { NotificationPermission, Notifications } from './notifications';
 
 const CHANNEL_ID = 'blade_reminders';
 
-const createChannel = () =>
-  Expo.setNotificationChannelAsync(CHANNEL_ID, {
-    name: 'Blade reminders',
-    importance: Expo.AndroidImportance.HIGH,
-  });
+/** iOS truncates a date to whole seconds and rejects one that is not in the future. Android drops it. */
+const MIN_SCHEDULE_DELAY_MS = 2_000;
 
-const toPermission = ({
-  granted,
-  canAskAgain,
-}: Expo.NotificationPermissionsStatus): NotificationPermission => {
-  if (granted) return 'granted';
-  return canAskAgain ? 'undetermined' : 'denied';
+/** Returns Android's channel, with the user's changes to it, creating it first if need be. */
+const ensureChannel = async () =>
+  Platform.OS === 'android'
+    ? Expo.setNotificationChannelAsync(CHANNEL_ID, {
+        name: 'Blade reminders',
+        importance: Expo.AndroidImportance.HIGH,
+      })
+    : null;
+
+const getPermission = async (): Promise<NotificationPermission> => {
+  const { granted, status, canAskAgain } = await Expo.getPermissionsAsync();
+  // Android 13 and later report the status "denied" even before the first prompt.
+  if (!granted) return canAskAgain ? 'undetermined' : 'denied';
+  // Android reports `granted` although the user switched off the app's notifications or our channel.
+  const isChannelBlocked = (await ensureChannel())?.importance === Expo.AndroidImportance.NONE;
+  return status === 'denied' || isChannelBlocked ? 'denied' : 'granted';
 };
+
+const createTrigger = (deliverAt: number | undefined): Expo.NotificationTriggerInput =>
+  deliverAt === undefined || deliverAt < Date.now() + MIN_SCHEDULE_DELAY_MS
+    ? { channelId: CHANNEL_ID }
+    : { type: Expo.SchedulableTriggerInputTypes.DATE, date: deliverAt, channelId: CHANNEL_ID };
 
 export const createExpoNotifications = (): Notifications => {
   // The reminder fires while the app is open. Android shows no pop-up without `shouldPlaySound`.
@@ -29,27 +42,22 @@ export const createExpoNotifications = (): Notifications => {
   });
 
   return {
-    getPermission: async () => toPermission(await Expo.getPermissionsAsync()),
+    getPermission,
 
     requestPermission: async () => {
       // Android 13 and later show the prompt only once a channel exists.
-      await createChannel();
-      return toPermission(await Expo.requestPermissionsAsync());
+      await ensureChannel();
+      await Expo.requestPermissionsAsync();
+      // Android allows a second prompt after a refusal, which would read as undetermined.
+      return (await getPermission()) === 'granted' ? 'granted' : 'denied';
     },
 
     sendNotification: async ({ id, title, body, razorId, deliverAt }) => {
-      await createChannel();
+      await ensureChannel();
       await Expo.scheduleNotificationAsync({
         identifier: id,
         content: { title, body, data: { razorId } },
-        trigger:
-          deliverAt === undefined
-            ? { channelId: CHANNEL_ID }
-            : {
-                type: Expo.SchedulableTriggerInputTypes.DATE,
-                date: deliverAt,
-                channelId: CHANNEL_ID,
-              },
+        trigger: createTrigger(deliverAt),
       });
     },
 

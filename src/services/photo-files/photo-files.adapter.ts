@@ -1,28 +1,39 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import type { PhotoFiles } from './photo-files';
 
-const openDirectory = () => {
-  const directory = new Directory(Paths.document, 'photos');
+const DIRECTORY_NAME = 'photos';
+
+const getFile = (key: string) => new File(Paths.document, DIRECTORY_NAME, key);
+
+const findFile = (key: string) => {
+  const file = getFile(key);
+  return file.exists ? file : null;
+};
+
+const ensureDirectory = () => {
+  const directory = new Directory(Paths.document, DIRECTORY_NAME);
   directory.create({ idempotent: true });
   return directory;
 };
 
-const getFile = (key: string) => new File(openDirectory(), key);
+const importPhoto = async (key: string, sourceUri: string) => {
+  ensureDirectory();
+  await new File(sourceUri).move(getFile(key), { overwrite: true });
+};
 
 export const expoPhotoFiles: PhotoFiles = {
-  importPhoto: async (key, sourceUri) => new File(sourceUri).move(getFile(key)),
-  writePhoto: async (key, bytes) => getFile(key).write(bytes),
-  readPhoto: async (key) => {
-    const file = getFile(key);
-    return file.exists ? file.bytes() : null;
+  importPhoto,
+  writePhoto: async (key, bytes) => {
+    // `write` is not atomic, and a truncated file under `key` would pass for the photo.
+    const temporaryFile = new File(Paths.cache, `${key}.partial`);
+    temporaryFile.write(bytes);
+    await importPhoto(key, temporaryFile.uri);
   },
-  getPhotoUri: async (key) => {
-    const file = getFile(key);
-    return file.exists ? file.uri : null;
-  },
+  readPhoto: async (key) => findFile(key)?.bytes() ?? null,
+  getPhotoUri: async (key) => findFile(key)?.uri ?? null,
   listPhotoKeys: async () =>
-    openDirectory()
+    ensureDirectory()
       .list()
       .map(({ name }) => name),
-  deletePhoto: async (key) => getFile(key).delete(),
+  deletePhoto: async (key) => findFile(key)?.delete(),
 };
