@@ -44,14 +44,11 @@ const STYLES_BELOW: ListStyle[] = [
 ];
 const DENSEST_STYLE: ListStyle = { ...TABLE, fontSize: 32, maxHeight: Infinity, maxLines: 1 };
 
-const STYLES_BESIDE: ListStyle[] = [
-  { ...SIDE_COLUMN, fontSize: 48, maxHeight: 640 },
-  ...[42, 36, 32, 30].map((fontSize) => ({
-    ...SIDE_COLUMN,
-    fontSize,
-    maxHeight: BODY.height - 2 * PADDING,
-  })),
-];
+const STYLES_BESIDE: ListStyle[] = [44, 40, 36, 32, 30].map((fontSize) => ({
+  ...SIDE_COLUMN,
+  fontSize,
+  maxHeight: BODY.height - 2 * PADDING,
+}));
 
 const layOutList = (rows: ItemRow[], style: ListStyle, measureText: MeasureText) => {
   const rowsPerColumn = Math.ceil(rows.length / style.columnCount);
