@@ -10,15 +10,17 @@ import { isSimulatedFault, openFaultyDatabase } from '../stand-ins/faulty-databa
 import { createNotificationsStandIn } from '../stand-ins/notifications';
 import { createPhotoLibraryStandIn } from '../stand-ins/photo-library';
 import { createSystemStandIn } from '../stand-ins/system';
+import { createAccountServices } from './browser-account';
 import { openBrowserDatabase } from './browser-database';
 import { browserDocuments, browserSharing } from './browser-files';
 import { browserPhotoFiles } from './browser-photo-files';
+import { createBrowserWebPage } from './browser-web-page';
 import { BrowserTimePicker } from './BrowserTimePicker';
 import { loadSkia } from './load-skia';
 
 /** The real adapters that work in a browser, and stand-ins for the rest. */
 export const createBrowserServices = (device: Device): Services => ({
-  serverUrl: process.env.EXPO_PUBLIC_SERVER_URL ?? 'http://localhost:8787',
+  ...createAccountServices(device),
   clock: systemClock,
   createId: () => crypto.randomUUID(),
   getRandom: Math.random,
@@ -44,4 +46,5 @@ export const createBrowserServices = (device: Device): Services => ({
     logError: (error) => (isSimulatedFault(error) ? console.info(error) : console.error(error)),
   }),
   TimePicker: BrowserTimePicker,
+  WebPage: createBrowserWebPage(device),
 });

@@ -19,7 +19,7 @@ export const DevFrame = ({ services, device }: Props) => {
       </View>
       {isWide && (
         <View role="complementary" aria-label="Dev panel" style={styles.panel}>
-          <DevPanel device={device} />
+          <DevPanel device={device} serverUrl={services.serverUrl} />
         </View>
       )}
     </View>

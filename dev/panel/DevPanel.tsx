@@ -3,16 +3,18 @@ import { ScrollView, View } from 'react-native';
 import { Checkbox, ChoiceGroup, Field, Section } from '../../src/components';
 import type { Device } from '../stand-ins/device';
 import { DataControls } from './DataControls';
+import { MailList } from './MailList';
 import { NotificationList } from './NotificationList';
 
-type Props = { device: Device };
+type Props = { device: Device; serverUrl: string };
 
-export const DevPanel = ({ device }: Props) => {
+export const DevPanel = ({ device, serverUrl }: Props) => {
   const state = useSyncExternalStore(device.subscribe, device.getState);
   const { setState } = device;
   return (
     <ScrollView>
       <DataControls device={device} />
+      <MailList serverUrl={serverUrl} />
       <Section title="Store">
         <ChoiceGroup
           label="Tier"

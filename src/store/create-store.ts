@@ -2,7 +2,9 @@ import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 import type { Connection } from '../db/connection';
 import { createCore, type Core } from '../db/core';
 import type { Services } from '../services/services';
+import { storedAccount } from './account';
 import { api } from './api';
+import { readFeedState } from './feed';
 import { readPremiumState, selectTier } from './premium';
 import { rootReducer } from './root-reducer';
 import { selectDefaultThreshold, storedSettings } from './settings';
@@ -19,6 +21,8 @@ export const createAppStore = (services: Services, connection: Connection) => {
   const store = configureStore({
     reducer: rootReducer,
     preloadedState: {
+      account: storedAccount.read(services.keyValue),
+      feed: readFeedState(services.keyValue),
       premium: readPremiumState(services),
       settings: storedSettings.read(services.keyValue),
     },

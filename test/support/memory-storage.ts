@@ -18,3 +18,12 @@ export const createMemoryPhotoFiles = () => {
     deletePhoto: async (key) => files.delete(key),
   };
 };
+
+export const createMemorySecureStore = () => {
+  const values = new Map();
+  return {
+    getItem: async (key) => values.get(key) ?? null,
+    setItem: async (key, value) => values.set(key, value),
+    removeItem: async (key) => values.delete(key),
+  };
+};

@@ -139,3 +139,15 @@ CREATE TABLE `outbox` (
 	`refusal` text,
 	PRIMARY KEY(`kind`, `record_id`)
 );
+--> statement-breakpoint
+CREATE TABLE `photo_states` (
+	`key` text PRIMARY KEY NOT NULL,
+	`state` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `sync_state` (
+	`owner_email` text PRIMARY KEY NOT NULL,
+	`cursor` text,
+	`preferences_updated_at` integer DEFAULT 0 NOT NULL,
+	`last_synced_at` integer
+);

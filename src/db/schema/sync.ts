@@ -14,3 +14,21 @@ export const outbox = sqliteTable(
   },
   (table) => [primaryKey({ columns: [table.kind, table.recordId] })],
 );
+
+/** One row from the first sync on. It outlives a sign-out, so the next sign-in can tell whose den this is. */
+export const syncState = sqliteTable('sync_state', {
+  ownerEmail: text('owner_email').primaryKey(),
+  cursor: text('cursor'),
+  /** The version of the preferences that the server has confirmed. */
+  preferencesUpdatedAt: integer('preferences_updated_at').notNull().default(0),
+  lastSyncedAt: integer('last_synced_at'),
+});
+
+/** The photos that need no transfer. Any other photo of a live record is queued, one way or the other. */
+export const photoStates = sqliteTable('photo_states', {
+  key: text('key').primaryKey(),
+  /** `absent` means that neither this phone nor the server has the file. */
+  state: text('state', { enum: ['synced', 'absent', 'refused'] }).notNull(),
+});
+
+export type PhotoState = (typeof photoStates.$inferSelect)['state'];

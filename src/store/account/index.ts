@@ -1,4 +1,4 @@
-import type { AppThunk, RootState } from '../types';
-
-export const selectIsSignedIn = (_state: RootState) => false;
-export const signIn = (): AppThunk<Promise<boolean>> => async () => false;
+export { accountChanged, selectAccount, selectIsSignedIn } from './account-slice';
+export { expireSession, readSession, storedAccount } from './session';
+export { completeSignIn, signIn } from './sign-in';
+export { deleteAccount, discardSession, signOut } from './sign-out';

@@ -1,0 +1,16 @@
+import {
+  AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+  deleteItemAsync,
+  getItemAsync,
+  setItemAsync,
+} from 'expo-secure-store';
+import type { SecureStore } from './secure-store';
+
+// A sync can start just after the screen locks, and a backup must not carry a session to another phone.
+const OPTIONS = { keychainAccessible: AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+
+export const expoSecureStore: SecureStore = {
+  getItem: (key) => getItemAsync(key, OPTIONS),
+  setItem: (key, value) => setItemAsync(key, value, OPTIONS),
+  removeItem: (key) => deleteItemAsync(key, OPTIONS),
+};

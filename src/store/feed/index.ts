@@ -1,0 +1,2 @@
+export { selectFeed } from './feed-slice';
+export { readFeedState, refreshFeed } from './refresh-feed';
