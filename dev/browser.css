@@ -6,7 +6,6 @@
 
 * {
   scrollbar-width: none;
-  font-variant-ligatures: none !important;
 }
 
 input,

@@ -4,6 +4,9 @@ import { createTaskQueue } from '../utils/task-queue';
 import { migrateDatabase } from './migrate';
 import { runInTransaction } from './run-in-transaction';
 
+/** With the default of 2 MB, a large import or first sync rereads the same index pages many times. */
+const PAGE_CACHE_KIB = 32 * 1024;
+
 export type Database = SqliteRemoteDatabase;
 
 export type Connection = {
@@ -18,7 +21,12 @@ export const openConnection = async (driver: SqlDriver): Promise<Connection> => 
     // With foreign keys on, a migration that rebuilds a table would cascade into its child rows.
     await driver.executeScript('pragma foreign_keys = off');
     await migrateDatabase(driver);
-    await driver.executeScript('pragma foreign_keys = on; pragma journal_mode = wal');
+    await driver.executeScript(`
+      pragma foreign_keys = on;
+      pragma journal_mode = wal;
+      pragma temp_store = memory;
+      pragma cache_size = -${PAGE_CACHE_KIB};
+    `);
   } catch (error) {
     await driver.close();
     throw error;

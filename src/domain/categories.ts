@@ -29,9 +29,18 @@ export const SLOT_ORDER: readonly Category[] = [
   'fragrance',
 ];
 
+/** For rows of tabs: the categories that every shaver has come first. */
+export const CATEGORIES_BY_USE = [
+  ...new Set<Category>(['razor', 'blade', 'soap', 'brush', 'splash', ...SLOT_ORDER]),
+];
+
 export const HARDWARE: readonly Category[] = ['razor', 'blade', 'brush', 'bowl'];
 export const SOFTWARE = SLOT_ORDER.filter((category) => !HARDWARE.includes(category));
 export const MATCHABLE: readonly Category[] = ['soap', 'splash', 'balm', 'fragrance'];
 
 export const sortBySlot = <Entry extends { slot: Category }>(entries: readonly Entry[]) =>
   [...entries].sort((a, b) => SLOT_ORDER.indexOf(a.slot) - SLOT_ORDER.indexOf(b.slot));
+
+/** The category as it reads inside a sentence. */
+export const getCategoryNoun = (category: Category, form: 'singular' | 'plural' = 'singular') =>
+  CATEGORY_LABELS[category][form].toLowerCase();

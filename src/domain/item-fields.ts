@@ -6,8 +6,7 @@ const FIELD_CATEGORIES = {
   material: HARDWARE,
   aggression: ['razor'],
   format: ['razor', 'blade'],
-  bladeThreshold: ['blade'],
-  stock: ['blade'],
+  bladeLife: ['blade'],
   scent: SOFTWARE,
   matches: MATCHABLE,
 } satisfies Record<string, readonly Category[]>;

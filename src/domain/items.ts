@@ -1,4 +1,5 @@
 import type { Category, ItemRecord } from '@third-pass/protocol';
+import { MATCHABLE } from './categories';
 
 export type ItemFields = Omit<ItemRecord, 'id' | 'createdAt' | 'updatedAt' | 'deletedAt'>;
 
@@ -23,3 +24,7 @@ export const createBlankItem = (category: Category): ItemFields => ({
   stockCount: null,
   stockCountedAt: null,
 });
+
+/** Shavers call software by its scent ("Seville") and hardware by maker and model ("Merkur 34C"). */
+export const formatShortName = (item: { category: Category; brand: string; name: string }) =>
+  MATCHABLE.includes(item.category) ? item.name : formatItemName(item);

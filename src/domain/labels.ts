@@ -26,3 +26,6 @@ export const FORMAT_LABELS: Record<Format, string> = {
   cartridge: 'Cartridge',
   straight: 'Straight',
 };
+
+export const describeArchived = (reason: ArchiveReason | null) =>
+  reason ? `Archived: ${ARCHIVE_REASON_LABELS[reason].toLowerCase()}` : 'Archived';

@@ -1,8 +1,14 @@
 export { useAction } from './useAction';
 export { useAppNavigation } from './useAppNavigation';
 export { useAppDispatch, useAppSelector } from './useAppStore';
+export { useBladeChange } from './useBladeChange';
+export { useDayFormat } from './useDayFormat';
+export { useLegalPages } from './useLegalPages';
+export { usePagedQuery, type PagedQuery } from './usePagedQuery';
 export { useQuery, type QueryState } from './useQuery';
 export { useReducedMotion } from './useReducedMotion';
+export { useSavePhoto } from './useSavePhoto';
 export { ServicesContext, useServices } from './useServices';
 export { useTask } from './useTask';
 export { useToday } from './useToday';
+export { useUndoableAction } from './useUndoableAction';

@@ -3,7 +3,7 @@ import type { AppThunk } from '../store/types';
 import { useAppDispatch } from './useAppStore';
 import { useTask } from './useTask';
 
-type ActionEndpoint<Input, Result> = {
+export type ActionEndpoint<Input, Result> = {
   initiate(input: Input, options: { track: boolean }): AppThunk<{ unwrap(): Promise<Result> }>;
 };
 

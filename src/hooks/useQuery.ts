@@ -10,7 +10,7 @@ export type QueryState<Result> = {
   refetch(): unknown;
 };
 
-type QueryEndpoint<Input, Result> = {
+export type QueryEndpoint<Input, Result> = {
   Types: { QueryArg: Input; ResultType: Result };
   useQuery(input: NoInfer<Input> | SkipToken): unknown;
 };
@@ -18,5 +18,7 @@ type QueryEndpoint<Input, Result> = {
 /** Reads `endpoint` while the screen is focused. A covered screen catches up when it shows again. */
 export const useQuery = <Input, Result>(
   endpoint: QueryEndpoint<Input, Result>,
-  ...[input]: undefined extends Input ? [input?: NoInfer<Input>] : [input: NoInfer<Input>]
+  ...[input]: undefined extends Input
+    ? [input?: NoInfer<Input>]
+    : [input: NoInfer<Input> | SkipToken]
 ) => endpoint.useQuery(useIsFocused() ? (input as Input) : skipToken) as QueryState<Result>;

@@ -1,6 +1,7 @@
 import { openConnection } from '../db/connection';
 import type { Services } from '../services/services';
 import { createAppStore } from './create-store';
+import { deleteUnreferencedPhotos } from './photos';
 import { startPremium } from './premium';
 import { startReminders } from './reminders';
 import { startSync } from './sync';
@@ -12,6 +13,7 @@ const BACKGROUND_TASKS: BackgroundTask[] = [startPremium(), startReminders(), st
 export const openStore = async (services: Services) => {
   const connection = await openConnection(await services.openDatabase());
   const store = createAppStore(services, connection);
+  store.dispatch(deleteUnreferencedPhotos()).catch(services.system.logError);
   const stopFunctions = BACKGROUND_TASKS.map((task) => store.dispatch(task));
   return {
     store,

@@ -6,10 +6,10 @@ type Props<Value> = {
   label: string;
   options: readonly Value[];
   value: Value | null | undefined;
-  getLabel?(option: Value): string;
+  getLabel?(option: NoInfer<Value>): string;
   /** Whether the chips share the row's full width, as suits short labels such as numbers. */
   fill?: boolean;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
 };
 
 export const ChoiceGroup = <Value extends string | number>({

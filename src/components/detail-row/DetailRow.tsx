@@ -23,7 +23,11 @@ export const DetailRow = ({ label, value, onPress }: Props) => {
     );
   }
   return (
-    <Touchable aria-label={`${label}: ${value}`} className={ROW_CLASS} onPress={() => onPress()}>
+    <Touchable
+      aria-label={`${label}: ${value}`}
+      className={`-my-2 py-2 ${ROW_CLASS}`}
+      onPress={() => onPress()}
+    >
       {content}
       <Icon name="next" size={18} />
     </Touchable>

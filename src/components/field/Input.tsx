@@ -1,6 +1,7 @@
 import type { Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { COLORS } from '../../theme/tokens';
+import { NO_LIGATURES } from '../text/Text';
 
 export type InputProps = TextInputProps & { ref?: Ref<TextInput> };
 
@@ -12,6 +13,7 @@ export const Input = ({ className = '', ...props }: InputProps) => (
     selectionColor={COLORS.edge}
     cursorColor={COLORS.mint}
     className={`min-w-0 flex-1 font-display text-action text-foam ${className}`}
+    style={NO_LIGATURES}
     {...props}
   />
 );

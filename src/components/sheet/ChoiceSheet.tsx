@@ -6,8 +6,8 @@ type Props<Value> = {
   title: string;
   options: readonly Value[];
   value: Value;
-  getLabel(option: Value): string;
-  onChange(value: Value): void;
+  getLabel(option: NoInfer<Value>): string;
+  onChange(value: NoInfer<Value>): void;
   onClose(): void;
 };
 

@@ -1,4 +1,4 @@
-import { Text as NativeText, type TextProps } from 'react-native';
+import { Text as NativeText, type TextProps, type TextStyle } from 'react-native';
 import type { FontSize } from '../../theme/tokens';
 
 const TONE_CLASSES = {
@@ -20,6 +20,9 @@ const SIZE_CLASSES: Record<FontSize, string> = {
   hero: 'text-hero',
 };
 
+/** VT323 would squeeze "fi" and "fl" into one character cell. */
+export const NO_LIGATURES: TextStyle = { fontVariant: ['no-common-ligatures'] };
+
 export type TextTone = keyof typeof TONE_CLASSES;
 
 type Props = TextProps & { tone?: TextTone; size?: FontSize; uppercase?: boolean };
@@ -29,11 +32,13 @@ export const Text = ({
   size = 'body',
   uppercase,
   className = '',
+  style,
   ...props
 }: Props) => (
   <NativeText
     maxFontSizeMultiplier={2}
     className={`font-display ${TONE_CLASSES[tone]} ${SIZE_CLASSES[size]} ${uppercase ? 'uppercase' : ''} ${className}`}
+    style={[NO_LIGATURES, style]}
     {...props}
   />
 );

@@ -51,6 +51,11 @@ export const undoCorrection = async (tx: Transaction, loadId: string) => {
   const { loads } = await readLedger(tx.db, load.pieceId);
   const earlier = loads[loads.findIndex(({ id }) => id === loadId) - 1];
   if (!earlier) throw new RefusalError('That correction is already gone.');
+  // An import can correct the count in the same load that moves the blade. The move stays.
+  if (earlier.razorId !== load.razorId) {
+    await updateRecord(tx, 'bladeLoad', loadId, { startUses: null });
+    return;
+  }
   await mergeLoads(tx, earlier, load);
   await updateRecord(tx, 'bladeLoad', earlier.id, {
     threshold: load.threshold,

@@ -1,5 +1,6 @@
-import { CATEGORIES, type Category, type ItemStatus } from '@third-pass/protocol';
+import { CATEGORIES, type Category, type Format, type ItemStatus } from '@third-pass/protocol';
 import { and, asc, count, desc, eq, isNull, or, sql } from 'drizzle-orm';
+import { isIn } from '../bulk-sql';
 import type { QueryContext } from '../context';
 import { items, scentTags } from '../schema';
 import { itemSummaryColumns } from '../summaries';
@@ -17,6 +18,8 @@ const SORT_ORDERS = {
 export type ItemSort = keyof typeof SORT_ORDERS;
 export type ItemFilter = {
   category?: Category;
+  /** Items of these formats are listed first. */
+  preferredFormats?: Format[];
   status?: ItemStatus;
   search: string;
   sort: ItemSort;
@@ -42,7 +45,7 @@ const buildTermCondition = (term: string) =>
 
 export const listItems = async (
   context: QueryContext,
-  { category, status, search, sort, limit }: ItemFilter & { limit: number },
+  { category, preferredFormats, status, search, sort, limit }: ItemFilter & { limit: number },
 ) => {
   const rows = await context.db
     .select({
@@ -60,7 +63,11 @@ export const listItems = async (
         ...toSearchTerms(search).map(buildTermCondition),
       ),
     )
-    .orderBy(asc(items.status), ...SORT_ORDERS[sort])
+    .orderBy(
+      asc(items.status),
+      ...(preferredFormats ? [desc(isIn(items.format, preferredFormats))] : []),
+      ...SORT_ORDERS[sort],
+    )
     .limit(limit);
   const tagLabels = await readTagLabels(
     context,

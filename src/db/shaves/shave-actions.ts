@@ -1,6 +1,7 @@
 import type { ShaveRecord } from '@third-pass/protocol';
 import type { BladeChoice } from '../../domain/blades/choice';
 import { findSlotItemId, type ShaveTime } from '../../domain/shaves';
+import { getShaveTime } from '../../services/clock/clock';
 import { applyBladeChoice } from '../blades/apply-choice';
 import type { BladeSummary } from '../blades/blade-summary';
 import { claimReminder } from '../blades/claim-reminder';
@@ -34,10 +35,7 @@ const writeShave = async (
   { time, blade, ...input }: ShaveInput,
   stored?: ShaveRecord,
 ): Promise<SavedShave> => {
-  const { performedAt, utcOffsetMinutes } = time ?? {
-    performedAt: tx.now,
-    utcOffsetMinutes: tx.clock.getUtcOffsetMinutes(tx.now),
-  };
+  const { performedAt, utcOffsetMinutes } = time ?? getShaveTime(tx.clock, tx.now);
   if (performedAt !== stored?.performedAt) assertNotInFuture(tx, performedAt);
 
   const razorId = findSlotItemId(input.items, 'razor') ?? undefined;

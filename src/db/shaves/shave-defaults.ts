@@ -1,15 +1,19 @@
 import type { QueryContext } from '../context';
 import { listRecentItems } from '../items/item-lists';
-import { findLatestShave, listShavesWith } from './shave-queries';
+import { findLatestShave, getShave, listShavesWith } from './shave-queries';
 
 const RECENT_ITEMS_PER_SLOT = 6;
 const FIRST_SHAVE_DEFAULTS = { area: 'face', passes: 3 } as const;
 
 /** What the Log shave form starts with, and the items that it offers as chips. */
-export const getShaveDefaults = async (context: QueryContext) => {
-  const { area, passes } = (await findLatestShave(context)) ?? FIRST_SHAVE_DEFAULTS;
+export const getShaveDefaults = async (
+  context: QueryContext,
+  { shaveId }: { shaveId?: string },
+) => {
+  const stored = shaveId ? await getShave(context, shaveId) : null;
+  const { area, passes } = stored ?? (await findLatestShave(context)) ?? FIRST_SHAVE_DEFAULTS;
   const recentItems = await listRecentItems(context, RECENT_ITEMS_PER_SLOT);
-  return { area, passes, recentItems };
+  return { stored, area, passes, recentItems };
 };
 
 export type ShaveDefaults = Awaited<ReturnType<typeof getShaveDefaults>>;

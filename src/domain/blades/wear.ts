@@ -10,3 +10,8 @@ export const getWear = (blade: BladeCount): Wear => {
   if (isDue(blade)) return 'due';
   return isDue({ ...blade, uses: blade.uses + 1 }) ? 'lastUse' : 'healthy';
 };
+
+export const describeUsesLeft = (blade: BladeCount) => {
+  if (blade.remindersOff) return 'No reminder';
+  return isDue(blade) ? 'Change blade' : `${blade.threshold - blade.uses} left`;
+};

@@ -1,4 +1,5 @@
 import { shiftDay, toInstant, toLocalDay, type LocalDay } from '../../domain/local-time';
+import type { ShaveTime } from '../../domain/shaves';
 
 export type Clock = {
   /** Milliseconds since the Unix epoch. */
@@ -23,4 +24,23 @@ export const getNextOccurrence = (clock: Clock, time: string) => {
   const today = getLocalDay(clock);
   const instant = getLocalInstant(clock, today, time);
   return instant > clock.now() ? instant : getLocalInstant(clock, shiftDay(today, 1), time);
+};
+
+/** `instant` with the phone's UTC offset at that moment. */
+export const getShaveTime = (clock: Clock, instant = clock.now()): ShaveTime => ({
+  performedAt: instant,
+  utcOffsetMinutes: clock.getUtcOffsetMinutes(instant),
+});
+
+/** `original` set to `time` (HH:mm) on `day`. A shave from another time zone stays in that zone. */
+export const moveShaveTime = (
+  clock: Clock,
+  original: ShaveTime,
+  day: LocalDay,
+  time: string,
+): ShaveTime => {
+  const { performedAt, utcOffsetMinutes } = original;
+  if (utcOffsetMinutes === clock.getUtcOffsetMinutes(performedAt))
+    return getShaveTime(clock, getLocalInstant(clock, day, time));
+  return { performedAt: toInstant(day, time, utcOffsetMinutes), utcOffsetMinutes };
 };

@@ -1,2 +1,3 @@
 export { photoEndpoints } from './photo-endpoints';
 export { saveImageToLibrary, savePhotoToLibrary } from './save-to-library';
+export { deleteUnreferencedPhotos, pickPhoto, takeInterruptedForm } from './pick-photo';
