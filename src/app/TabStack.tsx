@@ -1,22 +1,27 @@
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useReducedMotion } from '../hooks';
-import type { StackRoutes } from '../navigation/routes';
-import { Browser, Den, History, Home, ImportCsv, Settings, Share, Stats } from '../screens';
+import type { TABS } from '../navigation/routes';
+import * as screens from '../screens';
+import { Stack, useStackOptions } from './Stack';
 
-const Stack = createNativeStackNavigator<StackRoutes>();
-
-const FIRST_SCREENS = { Home, Den, History, Stats };
-
-type Props = { firstScreen: keyof typeof FIRST_SCREENS };
+type Props = { firstScreen: (typeof TABS)[number]['screen'] };
 
 export const TabStack = ({ firstScreen }: Props) => (
-  <Stack.Navigator
-    screenOptions={{ headerShown: false, animation: useReducedMotion() ? 'none' : 'default' }}
-  >
-    <Stack.Screen name={firstScreen} component={FIRST_SCREENS[firstScreen]} />
-    <Stack.Screen name="Share" component={Share} />
-    <Stack.Screen name="Settings" component={Settings} />
-    <Stack.Screen name="ImportCsv" component={ImportCsv} />
-    <Stack.Screen name="Browser" component={Browser} />
+  <Stack.Navigator screenOptions={useStackOptions()}>
+    <Stack.Screen name={firstScreen} component={screens[firstScreen]} />
+    <Stack.Screen name="BladeHistory" component={screens.BladeHistory} />
+    <Stack.Screen name="Browser" component={screens.Browser} />
+    <Stack.Screen name="EarlierBlades" component={screens.EarlierBlades} />
+    <Stack.Screen name="ImportCsv" component={screens.ImportCsv} />
+    <Stack.Screen name="ItemDetail" component={screens.ItemDetail} />
+    <Stack.Screen name="ItemEditor" component={screens.ItemEditor} />
+    <Stack.Screen name="ItemShaves" component={screens.ItemShaves} />
+    <Stack.Screen name="LogShave" component={screens.LogShave} />
+    <Stack.Screen name="PhotoViewer" component={screens.PhotoViewer} />
+    <Stack.Screen name="Randomize" component={screens.Randomize} />
+    <Stack.Screen name="Razors" component={screens.Razors} />
+    <Stack.Screen name="ScentTags" component={screens.ScentTags} />
+    <Stack.Screen name="Settings" component={screens.Settings} />
+    <Stack.Screen name="Share" component={screens.Share} />
+    <Stack.Screen name="ShaveDetail" component={screens.ShaveDetail} />
+    <Stack.Screen name="StatsRanking" component={screens.StatsRanking} />
   </Stack.Navigator>
 );

@@ -1,8 +1,45 @@
-import { TabScreen } from '../../components';
+import { QueryBoundary, TabScreen } from '../../components';
+import { useAppDispatch, useAppNavigation, useQuery } from '../../hooks';
+import { requireCapability } from '../../store/premium';
+import { shaveEndpoints } from '../../store/shaves';
 import { FeedSection } from './feed/FeedSection';
+import { FirstSteps } from './FirstSteps';
+import { LoadedBlades } from './LoadedBlades';
+import { ReminderBanners } from './ReminderBanners';
+import { TopShaveSection } from './TopShaveSection';
 
-export const Home = () => (
-  <TabScreen>
-    <FeedSection />
-  </TabScreen>
-);
+export const Home = () => {
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const query = useQuery(shaveEndpoints.getHome);
+
+  const openRandomize = async () => {
+    if (await dispatch(requireCapability({ name: 'randomize' }))) navigation.navigate('Randomize');
+  };
+
+  return (
+    <TabScreen
+      actions={[
+        { label: 'Randomize', onPress: openRandomize },
+        {
+          label: 'Log a shave',
+          icon: 'plus',
+          variant: 'primary',
+          onPress: () => navigation.navigate('LogShave', {}),
+        },
+      ]}
+    >
+      <QueryBoundary query={query}>
+        {({ blades, topShave, firstSteps }) => (
+          <>
+            <ReminderBanners dueBlades={blades.due} />
+            {firstSteps && <FirstSteps {...firstSteps} hasBlade={blades.recent.length > 0} />}
+            {(!firstSteps || blades.recent.length > 0) && <LoadedBlades {...blades} />}
+            {!firstSteps && <TopShaveSection topShave={topShave} />}
+            <FeedSection />
+          </>
+        )}
+      </QueryBoundary>
+    </TabScreen>
+  );
+};

@@ -1,0 +1,19 @@
+import { View } from 'react-native';
+import { MenuRow, Sheet, Text } from '../../components';
+import type { BladeOption } from '../../domain/blades/options';
+import type { BladeQuestion } from './useSaveShave';
+
+type Props = { question: BladeQuestion; onAnswer(option: BladeOption): void; onClose(): void };
+
+export const BladeQuestionSheet = ({ question: { held, repeated }, onAnswer, onClose }: Props) => (
+  <Sheet title="Which blade did you use?" onClose={onClose}>
+    <Text tone="sage">The razor holds another blade than this combination names.</Text>
+    <View>
+      <MenuRow
+        label={`Still ${held.item?.name} (use ${held.count?.useNumber})`}
+        onPress={() => onAnswer(held)}
+      />
+      <MenuRow label={`Changed to ${repeated.item?.name}`} onPress={() => onAnswer(repeated)} />
+    </View>
+  </Sheet>
+);

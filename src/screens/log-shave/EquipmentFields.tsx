@@ -1,0 +1,72 @@
+import type { Category } from '@third-pass/protocol';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { FieldError, Notice, PickedRow, TextButton } from '../../components';
+import type { ItemSummary } from '../../db/summaries';
+import { CATEGORY_LABELS, getCategoryNoun, SLOT_ORDER, sortBySlot } from '../../domain/categories';
+import { formatItemName, formatShortName } from '../../domain/items';
+import { findSlotItem } from '../../domain/shaves';
+import { BladeField } from './BladeField';
+import type { ShaveFormApi } from './form-values';
+import { SettingField } from './SettingField';
+import { SlotField } from './SlotField';
+import { usePicks } from './usePicks';
+
+const MAIN_SLOTS: Category[] = ['razor', 'blade', 'brush', 'soap'];
+const EXTRA_SLOTS = SLOT_ORDER.filter((slot) => !MAIN_SLOTS.includes(slot));
+
+type Props = { form: ShaveFormApi; recentItems: ItemSummary[] };
+
+export const EquipmentFields = ({ form, recentItems }: Props) => {
+  const picker = usePicks(form);
+  const [showsExtras, setShowsExtras] = useState(false);
+  const { picks, toggleItem } = picker;
+  const razor = findSlotItem(picks, 'razor');
+  const archivedNames = picks.filter(({ status }) => status === 'archived').map(formatItemName);
+  const slotProps = { picks, recentItems, onToggle: toggleItem };
+
+  return (
+    <>
+      <View className={archivedNames.length > 0 || picker.error ? 'gap-2 pt-2' : ''}>
+        <FieldError message={picker.error} />
+        {archivedNames.length > 0 && <Notice message={`Archived: ${archivedNames.join(', ')}`} />}
+      </View>
+      <SlotField slot="razor" {...slotProps} />
+      <BladeField
+        control={form.control}
+        picker={picker}
+        recentItems={recentItems}
+        showsWithoutRazor={showsExtras}
+      />
+      {razor && <SettingField key={razor.id} control={form.control} razorId={razor.id} />}
+      <SlotField slot="brush" {...slotProps} />
+      <SlotField slot="soap" {...slotProps} />
+      {showsExtras ? (
+        EXTRA_SLOTS.map((slot) => <SlotField key={slot} slot={slot} {...slotProps} />)
+      ) : (
+        <View className="-mb-2 gap-2 pt-2">
+          {sortBySlot(picks.filter(({ slot }) => EXTRA_SLOTS.includes(slot))).map((item) => (
+            <PickedRow
+              key={item.id}
+              item={item}
+              name={
+                item.isMatched
+                  ? `${formatShortName(item)} ${getCategoryNoun(item.slot)}`
+                  : formatShortName(item)
+              }
+              tag={item.isMatched ? 'Matched' : CATEGORY_LABELS[item.slot].singular}
+              onRemove={() => toggleItem(item)}
+            />
+          ))}
+          <View className="-mt-1 flex-row">
+            <TextButton
+              label="+ Splash, balm, bowl and more"
+              accessibilityLabel="Splash, balm, bowl and more"
+              onPress={() => setShowsExtras(true)}
+            />
+          </View>
+        </View>
+      )}
+    </>
+  );
+};
