@@ -1,15 +1,15 @@
-import { eq, getTableColumns, isNull, min, sql } from 'drizzle-orm';
+import { getTableColumns, sql } from 'drizzle-orm';
 import type { FileKind } from '../../domain/csv/fields';
 import { formatDenCsv, formatLogCsv } from '../../domain/csv/format-exports';
 import { getLocalDay } from '../../services/clock/clock';
-import { groupBy } from '../../utils/collections';
-import type { Database } from '../connection';
 import type { QueryContext } from '../context';
-import { items, itemScentTags, scentTags } from '../schema';
+import { IS_LIVE_ITEM } from '../items/item-lists';
+import { readTagLabels } from '../items/tags';
+import { items } from '../schema';
 import { listStoredShaves } from './stored-records';
 
-const exportDen = async (db: Database) => {
-  const rows = await db
+const exportDen = async (context: QueryContext) => {
+  const rows = await context.db
     .select({
       ...getTableColumns(items),
       lastUsedOffsetMinutes: sql<number | null>`(
@@ -18,24 +18,20 @@ const exportDen = async (db: Database) => {
       )`,
     })
     .from(items)
-    .where(isNull(items.deletedAt));
-  const tagLinks = await db
-    .select({ itemId: itemScentTags.itemId, label: scentTags.label })
-    .from(itemScentTags)
-    .innerJoin(scentTags, eq(scentTags.id, itemScentTags.tagId))
-    .where(isNull(scentTags.deletedAt))
-    .groupBy(itemScentTags.itemId, scentTags.labelKey)
-    .orderBy(min(itemScentTags.position));
-  const linksByItem = groupBy(tagLinks, ({ itemId }) => itemId);
-  return formatDenCsv(
-    rows.map((row) => ({ ...row, tags: linksByItem.get(row.id)?.map(({ label }) => label) ?? [] })),
+    .where(IS_LIVE_ITEM);
+  const tagLabels = await readTagLabels(
+    context,
+    rows.map(({ id }) => id),
   );
+  return formatDenCsv(rows.map((row) => ({ ...row, tags: tagLabels.get(row.id) ?? [] })));
 };
 
-const exportLog = async (db: Database) =>
+const exportLog = async ({ db }: QueryContext) =>
   formatLogCsv(await listStoredShaves(db), await db.select().from(items));
 
-export const exportCsv = async ({ db, clock }: QueryContext, kind: FileKind) =>
-  kind === 'den'
-    ? { fileName: `den-${getLocalDay(clock)}.csv`, text: await exportDen(db) }
-    : { fileName: `shaves-${getLocalDay(clock)}.csv`, text: await exportLog(db) };
+export const exportCsv = async (context: QueryContext, kind: FileKind) => {
+  const today = getLocalDay(context.clock);
+  return kind === 'den'
+    ? { fileName: `den-${today}.csv`, text: await exportDen(context) }
+    : { fileName: `shaves-${today}.csv`, text: await exportLog(context) };
+};

@@ -2,7 +2,8 @@ import fc from 'fast-check';
 import { createCsvCore } from '../../../test/support/csv';
 import { DAY, START_INSTANT } from '../../../test/support/test-clock';
 import { toLocalDay } from '../../domain/local-time';
-import { bladeLoads, bladePieces, items } from '../schema';
+import { bladeLoads, bladePieces, items, shaves } from '../schema';
+import { deleteShave } from '../shaves/shave-actions';
 
 const HEADER = 'Date,Razor,Blade,Blade use';
 
@@ -85,9 +86,17 @@ test('a blade first seen in mid-life is not a fresh one, which would count again
   expect(await core.readTable(bladePieces)).toMatchObject([{ startUses: 38 }]);
 });
 
+test("deleting an imported blade's only shave takes the blade with it", async () => {
+  await importDailyRows(['R,A,1']);
+  const [shave] = await core.readTable(shaves);
+  await core.runAction(deleteShave, shave.id);
+  expect(await describePieces()).toEqual([]);
+});
+
 describe('the count', () => {
   test.each([
     'Astra (3),',
+    'Astra #3,',
     'Astra [3rd use],',
     'Astra (3),3',
     'Astra,#3',

@@ -54,6 +54,14 @@ test('a den imported after a log fills in the items that the log created', async
   ]);
 });
 
+test('filling in an item keeps the brand that it has', async () => {
+  await core.seedItem('razor', '34C', { brand: 'Merkur' });
+  await core.importFile(['Category,Name,Rating', 'razor,merkur 34c,4']);
+  expect(await core.exportRows('den')).toMatchObject([
+    { brand: 'Merkur', name: '34C', rating: '4' },
+  ]);
+});
+
 test('a file without a category column waits for a category', async () => {
   const file = ['Brand,Scent', 'Proraso,Green'];
   await expect(core.importFile(file)).rejects.toThrow('Answer the questions');

@@ -138,8 +138,9 @@ test('the preview names the columns that are not imported', async () => {
 
 test.each([
   [',Slim,,,', 'No date.'],
+  ['2024-03-02,Slim,3,4,5,', expect.stringContaining('More cells than columns')],
   ['Total,,11,17,', 'A row of totals.'],
-  ['soon,Slim,,,', 'Date "soon": Write a date such as 2024-03-31.'],
+  ['soon,Slim,,,', 'Date "soon": Write a real date, such as 2024-03-31.'],
   ['2027-01-09,Slim,,,', 'Date "2027-01-09": That is in the future.'],
   ['1965-01-01,Slim,,,', 'Date "1965-01-01": Choose a date from 1970 on.'],
   ['2024-03-02,,,,Rest day', 'No razor, soap or other item.'],

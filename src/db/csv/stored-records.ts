@@ -5,6 +5,7 @@ import type { StoredItem } from '../../domain/csv/import-plan';
 import type { StoredShave } from '../../domain/csv/match-shaves';
 import type { StoredPiece } from '../../domain/csv/rebuild-loads';
 import type { Database } from '../connection';
+import { IS_LIVE_ITEM } from '../items/item-lists';
 import { bladeLoads, bladePieces, items, shaves } from '../schema';
 
 const SHAVES_PER_PAGE = 2_000;
@@ -19,7 +20,7 @@ export const listStoredItems = (db: Database): Promise<StoredItem[]> =>
       isEdited: sql`updated_at > created_at`.mapWith(Boolean),
     })
     .from(items)
-    .where(isNull(items.deletedAt))
+    .where(IS_LIVE_ITEM)
     .orderBy(items.createdAt, items.id);
 
 type Cursor = { performedAt: number; createdAt: number; id: string };

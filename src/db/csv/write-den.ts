@@ -1,24 +1,18 @@
-import { isNull } from 'drizzle-orm';
 import type { DenPlan } from '../../domain/csv/plan-den';
 import { forEachBatch, scaleProgress, type ProgressListener } from '../../domain/csv/progress';
-import { foldText } from '../../domain/fold-text';
 import type { Transaction } from '../context';
+import { resolveTagIds } from '../items/tags';
 import { createRecords, updateRecord } from '../records';
-import { scentTags } from '../schema';
 
-/** Creates the tags among `labels` that are missing. Returns every tag's id by its folded label. */
-const ensureTags = async (tx: Transaction, labels: Set<string>) => {
-  const storedTags = await tx.db.select().from(scentTags).where(isNull(scentTags.deletedAt));
-  const idsByKey = new Map(storedTags.map(({ labelKey, id }) => [labelKey, id]));
-  const newTags = [];
-  for (const label of labels) {
-    if (idsByKey.has(foldText(label))) continue;
-    const id = tx.createId();
-    idsByKey.set(foldText(label), id);
-    newTags.push({ id, label });
-  }
-  await createRecords(tx, 'scentTag', newTags);
-  return idsByKey;
+/** Returns `resolveTagIds` with a cache, since a den repeats a few tags on thousands of rows. */
+const createTagResolver = (tx: Transaction) => {
+  const cache = new Map<string, string[]>();
+  return async (labels: string[]) => {
+    for (const label of labels) {
+      if (!cache.has(label)) cache.set(label, await resolveTagIds(tx, [label]));
+    }
+    return labels.flatMap((label) => cache.get(label) ?? []);
+  };
 };
 
 export const writeDen = async (
@@ -26,18 +20,14 @@ export const writeDen = async (
   { additions, updates }: DenPlan,
   onProgress: ProgressListener,
 ) => {
-  const entries = [...additions, ...updates];
-  const tagIdsByKey = await ensureTags(tx, new Set(entries.flatMap(({ tags }) => tags)));
-  const toTagIds = (tags: string[]) =>
-    tags.flatMap((label) => tagIdsByKey.get(foldText(label)) ?? []);
-  const additionShare = additions.length / entries.length;
+  const resolveTags = createTagResolver(tx);
+  const additionShare = additions.length / (additions.length + updates.length);
 
   await forEachBatch(additions, scaleProgress(onProgress, 0, additionShare), async (batch) => {
-    const fieldsList = batch.map(({ item, tags }) => ({
-      ...item,
-      tagIds: toTagIds(tags),
-      createdAt: tx.now,
-    }));
+    const fieldsList = [];
+    for (const { item, tags } of batch) {
+      fieldsList.push({ ...item, tagIds: await resolveTags(tags), createdAt: tx.now });
+    }
     await createRecords(tx, 'item', fieldsList);
   });
 
@@ -45,7 +35,7 @@ export const writeDen = async (
     for (const { itemId, item, tags } of batch) {
       // A file has no column for these fields, so the stored values stay.
       const { imageKey, format, bladeThreshold, stockCount, stockCountedAt, ...details } = item;
-      await updateRecord(tx, 'item', itemId, { ...details, tagIds: toTagIds(tags) });
+      await updateRecord(tx, 'item', itemId, { ...details, tagIds: await resolveTags(tags) });
     }
   });
 };

@@ -34,6 +34,7 @@ export const writeLog = async (
 
   await forEachBatch(additions, scaleProgress(onProgress, 0.1, 1), async (batch) => {
     const shaves = batch.map((entry) => ({
+      id: newLoads.get(entry)?.openedByShaveId ?? tx.createId(),
       performedAt: entry.performedAt,
       utcOffsetMinutes: entry.utcOffsetMinutes,
       area: entry.area ?? defaults.area,

@@ -9,7 +9,10 @@ export const normalizeLineEndings = (text: string) => text.replace(/\r\n?/g, '\n
 export const normalizeText = (text: string) =>
   normalizeLineEndings(text).replace(CONTROL_CHARACTERS, '').normalize('NFC').trim();
 
-export const normalizeName = (text: string) => normalizeText(text).replace(/\s+/g, ' ');
+// The pattern skips single spaces, so that most text is returned without a copy.
+export const collapseSpaces = (text: string) => text.replace(/\s{2,}|[^\S ]/g, ' ');
+
+export const normalizeName = (text: string) => collapseSpaces(normalizeText(text));
 
 /** The form in which column names and keywords are compared: "Pre-Shave " becomes "preshave". */
 export const toKeyword = (text: string) => foldText(text).replace(/[\s_.:*'()[\]/-]/g, '');

@@ -20,7 +20,7 @@ const ORDER_LABELS: Record<DateOrder, string> = {
 
 const describeAmbiguity = (cell: string) => {
   const days = new Set(listReadings(cell).map(({ day }) => formatDate(day, 'MMMM d, yyyy')));
-  return `Is ${cell} ${[...days].join(' or ')}?`;
+  return `Does ${cell} mean ${[...days].join(' or ')}?`;
 };
 
 /**

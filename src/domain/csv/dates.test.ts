@@ -54,8 +54,8 @@ describe('createDateOrderChoice', () => {
   });
 
   test.each([
-    [['01/03/2024', '02/03/2024'], 'Is 01/03/2024 March 1, 2024 or January 3, 2024?'],
-    [['24-03-01'], 'Is 24-03-01 March 24, 2001 or March 1, 2024?'],
+    [['01/03/2024', '02/03/2024'], 'Does 01/03/2024 mean March 1, 2024 or January 3, 2024?'],
+    [['24-03-01'], 'Does 24-03-01 mean March 24, 2001 or March 1, 2024?'],
     [['14/03/2024', '03/15/2024'], expect.stringContaining('Which are right?')],
   ])('asks about %j', async (cells, question) => {
     expect(await createChoice(cells)).toMatchObject({ value: null, question });

@@ -1,6 +1,6 @@
 import { CATEGORIES, type Category, type ItemRecord } from '@third-pass/protocol';
 import { millisecondsInMinute } from 'date-fns/constants';
-import { compareStrings, groupBy } from '../../utils/collections';
+import { compareStrings } from '../../utils/collections';
 import { SLOT_ORDER, SOFTWARE } from '../categories';
 import { formatItemName } from '../items';
 import { toLocalTime } from '../local-time';
@@ -76,14 +76,17 @@ export const formatLogCsv = (shaves: StoredShave[], items: NamedItem[]) => {
   const itemCells = createItemCells(items);
 
   const formatSlots = (shave: StoredShave) => {
-    const linksByColumn = groupBy(shave.items, ({ itemId, slot }) =>
-      itemCells.get(itemId)?.getColumn(slot),
-    );
-    return SLOT_ORDER.map((column) => {
-      const names =
-        linksByColumn.get(column)?.map(({ itemId }) => itemCells.get(itemId)?.text ?? '') ?? [];
-      return column === 'additionalCare' ? joinList(names) : names.join(';');
-    });
+    const cells = SLOT_ORDER.map(() => '');
+    for (const { itemId, slot } of shave.items) {
+      const itemCell = itemCells.get(itemId);
+      // Sync can deliver a shave before its items.
+      if (!itemCell) continue;
+      const column = itemCell.getColumn(slot);
+      const index = SLOT_ORDER.indexOf(column);
+      const text = column === 'additionalCare' ? joinList([itemCell.text]) : itemCell.text;
+      cells[index] = cells[index] ? `${cells[index]};${text}` : text;
+    }
+    return cells;
   };
 
   return writeCsv([

@@ -37,35 +37,30 @@ const toExactKey = (shave: Omit<StoredShave, 'items' | 'isEdited'>, itemIds: str
     DETAILS.map((detail) => shave[detail]),
   ]);
 
-/** Whether the two agree in every slot that both fill, and there is such a slot. */
-const hasSameGear = (entry: LogEntry, stored: StoredShave, editedItemIds: ReadonlySet<string>) => {
-  const storedBySlot = groupBy(stored.items, ({ slot }) => slot);
-  const comparable = entry.items.filter(({ slot }) => storedBySlot.has(slot));
-  return (
-    comparable.length > 0 &&
-    comparable.every(({ slot, item }) =>
-      // A name that the den lacks may be the former name of an item that was edited.
-      storedBySlot
-        .get(slot)
-        ?.some(({ itemId }) => (item.isNew ? editedItemIds.has(itemId) : itemId === item.id)),
-    )
-  );
-};
-
 const isSameShave = (entry: LogEntry, stored: StoredShave, editedItemIds: ReadonlySet<string>) => {
   const isSameMinute = getLocalMinute(entry) === getLocalMinute(stored);
   if (entry.hasTime && !isSameMinute) return false;
-  if (stored.isEdited && isSameMinute) {
-    return (
-      entry.items.some(({ item }) => stored.items.some(({ itemId }) => itemId === item.id)) ||
-      hasSameGear(entry, stored, editedItemIds)
-    );
-  }
-  const hasConflict = DETAILS.some(
-    (detail) =>
-      entry[detail] !== null && stored[detail] !== null && entry[detail] !== stored[detail],
+
+  const storedBySlot = groupBy(stored.items, ({ slot }) => slot);
+  const comparableLinks = entry.items.filter(({ slot }) => storedBySlot.has(slot));
+  const matchingLinks = comparableLinks.filter(({ slot, item }) =>
+    // A name that the den lacks may be the former name of an item that was edited.
+    storedBySlot
+      .get(slot)
+      ?.some(({ itemId }) =>
+        item.isNew ? isSameMinute && editedItemIds.has(itemId) : itemId === item.id,
+      ),
   );
-  return !hasConflict && hasSameGear(entry, stored, editedItemIds);
+  if (matchingLinks.length === 0) return false;
+  if (stored.isEdited && isSameMinute) return true;
+
+  return (
+    matchingLinks.length === comparableLinks.length &&
+    DETAILS.every(
+      (detail) =>
+        entry[detail] === null || stored[detail] === null || entry[detail] === stored[detail],
+    )
+  );
 };
 
 /**

@@ -19,11 +19,15 @@ export const trimQuotedCells = (text: string, delimiter: string) => {
   return text.replace(new RegExp(quotedCell, 'g'), '$1$2');
 };
 
-// The whole file is refused, because the quote swallows the rows after it.
-const createQuoteError = (rowNumber: number) =>
-  new RefusalError(
-    `Row ${formatNumber(rowNumber)} has a stray quotation mark ("). Remove it, or save the file again from a spreadsheet.`,
-  );
+/** A problem that refuses the whole file, because it is not confined to the row where it shows. */
+const findFileProblem = ({ data, errors }: Papa.ParseStepResult<string[]>) => {
+  if (data.some((cell) => cell.includes('\0'))) {
+    return 'has a character that is not text. Save the file again as "CSV UTF-8".';
+  }
+  return errors.length > 0
+    ? 'has a stray quotation mark ("). Remove it, or save the file again from a spreadsheet.'
+    : null;
+};
 
 /** The non-empty rows of `text`, whose lines end in "\n". Null once they exceed `maxRowCount`. */
 export const parseRows = (
@@ -42,14 +46,16 @@ export const parseRows = (
       newline: '\n',
       // Fast mode would split the remaining text again after each pause.
       fastMode: false,
-      step: ({ data, errors }, parser) => {
+      step: (result, parser) => {
+        const { data } = result;
         rowNumber += 1;
         parsedLength += data.reduce((length, cell) => length + cell.length + 1, 0);
         const cells = data.map((cell) => cell && unguardFormulas(normalizeText(cell)));
         if (cells.some(Boolean)) rows.push({ rowNumber, cells });
 
-        if (errors.length > 0) reject(createQuoteError(rowNumber));
-        if (errors.length > 0 || rows.length > maxRowCount) {
+        const problem = findFileProblem(result);
+        if (problem) reject(new RefusalError(`Row ${formatNumber(rowNumber)} ${problem}`));
+        if (problem || rows.length > maxRowCount) {
           parser.abort();
         } else if (parsedLength - reportedLength >= CHARACTERS_PER_BATCH) {
           reportedLength = parsedLength;

@@ -64,6 +64,11 @@ const shouldUpdate = (stored: StoredItem, { item, tags }: DenEntry) => {
   return hasDetails(item) || tags.length > 0 || (item.brand !== '' && stored.brand === '');
 };
 
+const toUpdate = (stored: StoredItem, entry: DenEntry) => {
+  const { brand, name } = stored.brand ? stored : entry.item;
+  return { ...entry, item: { ...entry.item, brand, name }, itemId: stored.id };
+};
+
 const summarizeEntry = ({ rowNumber, item }: DenEntry) => ({
   rowNumber,
   text: joinDetails(formatItemName(item), CATEGORY_LABELS[item.category].singular),
@@ -101,8 +106,7 @@ export const planDenImport = async (
     }
     fileIndex.addItem({ ...entry.item, entry });
     (stored || earlier ? existingEntries : additions).push(entry);
-    if (stored && !earlier && shouldUpdate(stored, entry))
-      updates.push({ ...entry, itemId: stored.id });
+    if (stored && !earlier && shouldUpdate(stored, entry)) updates.push(toUpdate(stored, entry));
   }, onProgress);
 
   const remarks = [

@@ -1,13 +1,11 @@
-import { AREAS, MAX_PASSES, MAX_RATING } from '@third-pass/protocol';
-import { createRange } from '../../utils/collections';
+import { MAX_RATING } from '@third-pass/protocol';
 import { joinDetails } from '../../utils/format';
-import { SLOT_ORDER } from '../categories';
 import { formatItemName } from '../items';
-import { AREA_LABELS } from '../labels';
 import { toLocalDay } from '../local-time';
 import { remarkOnOmissions } from './columns';
 import { createDateOrderChoice } from './date-order';
-import { isUnanswered, type Choice, type ImportOptions } from './import-options';
+import { listDefaultChoices } from './default-choices';
+import { isUnanswered } from './import-options';
 import {
   EMPTY_PREVIEW,
   listItemCapabilities,
@@ -24,6 +22,7 @@ import { getSlotItem, UNKNOWN_BLADE_NAME, UNKNOWN_RAZOR_NAME, type LogEntry } fr
 import { findExistingEntries, type StoredShave } from './match-shaves';
 import { forEachWithProgress, scaleProgress } from './progress';
 import { createRatingScaleChoice } from './ratings';
+import { listMatchedSlots } from './read-gear';
 import { readLogEntries } from './read-log-entries';
 import type { TimeContext } from './read-shave-time';
 import { createTableReader, type TableReader } from './table-reader';
@@ -43,28 +42,11 @@ const createEmptyPlan = (preview: Partial<ImportPreview>): LogPlan => ({
   newItems: [],
 });
 
-const findColumnProblem = ({ hasField }: TableReader) => {
-  if (!hasField('date')) return 'Match a column to Date.';
-  const hasItemColumn = SLOT_ORDER.some((slot) => hasField(slot) || hasField(`${slot}Brand`));
-  return hasItemColumn ? null : 'Match a column to Razor, Soap or another item.';
-};
-
-const listDefaultChoices = (reader: TableReader, options: ImportOptions) => {
-  const choices: Choice<'area' | 'passes'>[] = [
-    {
-      option: 'area',
-      label: 'Area where missing',
-      answers: AREAS.map((value) => ({ value, label: AREA_LABELS[value] })),
-      value: options.area,
-    },
-    {
-      option: 'passes',
-      label: 'Passes where missing',
-      answers: createRange(1, MAX_PASSES).map((value) => ({ value, label: String(value) })),
-      value: options.passes,
-    },
-  ];
-  return choices.filter(({ option }) => reader.hasEmptyCell(option));
+const findColumnProblem = (reader: TableReader) => {
+  if (!reader.hasField('date')) return 'Match a column to Date.';
+  return listMatchedSlots(reader).length > 0
+    ? null
+    : 'Match a column to Razor, Soap or another item.';
 };
 
 const summarizeEntry = (entry: LogEntry): RowSummary => ({

@@ -1,6 +1,7 @@
 import {
   countSchema,
   MAX_ITEMS_PER_SHAVE,
+  MAX_THRESHOLD,
   shortTextSchema,
   type Category,
 } from '@third-pass/protocol';
@@ -15,18 +16,24 @@ import type { TableReader } from './table-reader';
 
 export type Gear = { items: { slot: Category; item: LogItem }[]; bladeUse: number | null };
 
-const BLADE_WITH_USE =
-  /^(.*?\S) ?(?:[([{] ?(?:use |#|x)?(\d{1,3})(?:st|nd|rd|th|x)?(?: use|\/\d+)? ?[)\]}])$/i;
+const BLADE_WITH_USE = /^(.*?\S)(?: ?[([{]([^([{]{1,12})[)\]}]| ([#x]\d+))$/;
 const DITTO = /^(?:same|same as above|ditto|["〃”^]|'')$/i;
 const SPREADSHEET_ERROR = /^#(?:REF!|VALUE!|NAME\?|DIV\/0!|ERROR!)$/;
 
+/** Splits "Astra (3)". The bound keeps the year in "Gillette Blue (1962)" from being a count. */
 const splitBladeCell = (cell: string) => {
-  const [, name, use] = BLADE_WITH_USE.exec(cell) ?? [];
-  return name && Number(use) > 0 ? { name, use: Number(use) } : null;
+  const [, name, bracketedUse, bareUse] = BLADE_WITH_USE.exec(cell) ?? [];
+  const use = parseUseNumber(bracketedUse?.trim() ?? bareUse ?? '');
+  return name && Number.isInteger(use) && use > 0 && use <= MAX_THRESHOLD ? { name, use } : null;
 };
+
+export const listMatchedSlots = ({ hasField }: TableReader) =>
+  SLOT_ORDER.filter((slot) => hasField(slot) || hasField(`${slot}Brand`));
 
 /** Returns a function that reads the items and the blade count of each of `rows`, in file order. */
 export const createGearReader = (reader: TableReader, rows: TableRow[], resolver: ItemResolver) => {
+  const slots = listMatchedSlots(reader);
+  const brandedSlots = slots.filter((slot) => reader.hasField(`${slot}Brand`));
   const previousNames = new Map<Category, string[]>();
 
   // The number in "Personna (74)" is part of the name if the count column ever disagrees with it.
@@ -53,7 +60,7 @@ export const createGearReader = (reader: TableReader, rows: TableRow[], resolver
     });
     if (names.length > 0) previousNames.set(slot, names);
 
-    const brand = reader.readValue(row, `${slot}Brand`);
+    const brand = brandedSlots.includes(slot) && reader.readValue(row, `${slot}Brand`);
     if (!brand) return names;
     return names.length > 0 ? names.map((name) => `${brand} - ${name}`) : [brand];
   };
@@ -75,21 +82,27 @@ export const createGearReader = (reader: TableReader, rows: TableRow[], resolver
 
   const resolveItem = (row: TableRow, slot: Category, name: string) => {
     const item = resolver.resolveItem(slot, name);
-    reader.validateValue(row, slot, shortTextSchema, item.brand);
-    reader.validateValue(row, slot, shortTextSchema, item.name);
+    if (item.isNew) {
+      reader.validateValue(row, slot, shortTextSchema, item.brand);
+      reader.validateValue(row, slot, shortTextSchema, item.name);
+    }
     return item;
   };
 
   return (row: TableRow): Gear => {
     const blade = readBlade(row);
-    const items = SLOT_ORDER.flatMap((slot) => {
-      const names = slot === 'blade' ? blade.names : readNames(row, slot);
-      const slotItems = new Set(names.map((name) => resolveItem(row, slot, name)));
-      return [...slotItems].map((item) => ({ slot, item }));
-    });
+    const items: Gear['items'] = [];
+    for (const slot of slots) {
+      for (const name of slot === 'blade' ? blade.names : readNames(row, slot)) {
+        const item = resolveItem(row, slot, name);
+        if (!items.some((link) => link.slot === slot && link.item === item))
+          items.push({ slot, item });
+        if (items.length > MAX_ITEMS_PER_SHAVE) {
+          throw new RefusalError(`More than ${MAX_ITEMS_PER_SHAVE} items.`);
+        }
+      }
+    }
     if (items.length === 0) throw new RefusalError('No razor, soap or other item.');
-    if (items.length > MAX_ITEMS_PER_SHAVE)
-      throw new RefusalError(`More than ${MAX_ITEMS_PER_SHAVE} items.`);
     return { items, bladeUse: blade.use };
   };
 };

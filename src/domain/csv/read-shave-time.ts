@@ -36,7 +36,7 @@ export const readShaveTime = (
     row,
     'date',
     (cell) => parseDate(cell, order),
-    'Write a date such as 2024-03-31',
+    'Write a real date, such as 2024-03-31',
   );
   if (!date) throw new RefusalError('No date.');
   const time = reader.readParsed(row, 'time', parseTime, 'Write a time such as 07:30') ?? date.time;

@@ -43,6 +43,12 @@ test('refuses a file whose stray quote would swallow later rows', async () => {
   );
 });
 
+test('refuses a file with NUL characters', async () => {
+  await expect(readTestTable([HEADER, '2024-03-01,R\u00008\u00009'])).rejects.toThrow(
+    'Row 2 has a character that is not text',
+  );
+});
+
 test('refuses an empty file', async () => {
   await expect(readTestTable(' \n')).rejects.toThrow('This file is empty.');
 });

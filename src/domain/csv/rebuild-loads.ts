@@ -25,6 +25,7 @@ const MAX_IDLE_MS = 30 * millisecondsInDay;
 /**
  * Builds the loads under which the ledger gives each of `entries` its `bladeUse`. `entries` must
  * be in ascending order of `performedAt`, without ties. No stored load is modified.
+ * The shave of an entry in `newLoads` must take that load's `openedByShaveId` as its id.
  */
 export const rebuildLoads = async (
   entries: LogEntry[],
@@ -91,7 +92,7 @@ export const rebuildLoads = async (
       startUses: bladeUse === (continued?.uses ?? 0) + 1 ? null : bladeUse - 1,
       threshold: continued?.load.threshold ?? blade.bladeThreshold ?? defaultThreshold,
       remindersOff: continued?.load.remindersOff ?? false,
-      openedByShaveId: null,
+      openedByShaveId: createId(),
       replacedLoadId: null,
     };
     newLoads.set(entry, load);

@@ -1,7 +1,7 @@
 import type { z } from 'zod';
 import { groupBy } from '../../utils/collections';
 import { RefusalError } from '../errors';
-import { isEmptyMarker, splitList, splitTypedList } from './cell-text';
+import { collapseSpaces, isEmptyMarker, splitList, splitTypedList } from './cell-text';
 import { getFieldLabel, type Field } from './fields';
 import type { ImportOptions } from './import-options';
 import type { RowSummary } from './import-plan';
@@ -9,17 +9,9 @@ import { isExportHeader } from './match-columns';
 import type { TableRow } from './parse-rows';
 import { forEachWithProgress, type ProgressListener } from './progress';
 import type { Table } from './read-table';
+import { createLayoutCheck } from './row-layout';
 
 const MAX_EXCERPT_LENGTH = 40;
-const TOTALS_LABEL = /^(?:(?:grand )?totals?|sum|average|avg):?$/i;
-
-/** Why the cells of `row` cannot be read under the table's columns, if they cannot. */
-const findLayoutProblem = ({ cells }: TableRow, columnCount: number) => {
-  if (cells.slice(columnCount).some(Boolean)) {
-    return 'More cells than columns. Put quotes around any text that holds the separator.';
-  }
-  return TOTALS_LABEL.test(cells.find(Boolean) ?? '') ? 'A row of totals.' : null;
-};
 
 export type TableReader = ReturnType<typeof createTableReader>;
 
@@ -32,14 +24,15 @@ export const createTableReader = (
   // In our own export, "None" is a name and a comma is part of a tag.
   const isLiteral = isExportHeader(header, kind);
 
-  const readableRows = rows.filter((row) => !findLayoutProblem(row, header.length));
+  const findLayoutProblem = createLayoutCheck(header, rows);
+  const readableRows = rows.filter((row) => !findLayoutProblem(row));
 
   const readCells = ({ cells }: TableRow, field: Field) =>
     (columnIndexes.get(field) ?? []).map((index) => cells[index] ?? '').filter(Boolean);
 
   const readCell = ({ cells }: TableRow, field: Field) => {
     const index = columnIndexes.get(field)?.[0];
-    return index === undefined ? '' : (cells[index] ?? '').replace(/\s+/g, ' ');
+    return index === undefined ? '' : collapseSpaces(cells[index] ?? '');
   };
 
   const readValue = (row: TableRow, field: Field) => {
@@ -127,7 +120,7 @@ export const createTableReader = (
       const refusedRows: RowSummary[] = [];
       await forEachWithProgress(rows, onProgress, (row) => {
         try {
-          const problem = findLayoutProblem(row, header.length);
+          const problem = findLayoutProblem(row);
           if (problem) throw new RefusalError(problem);
           entries.push(readRow(row));
         } catch (error) {

@@ -14,5 +14,12 @@ const formatCell = (value: CsvValue) => {
 };
 
 /** RFC 4180 text in which no cell can run as a formula. */
-export const writeCsv = (rows: (readonly CsvValue[])[]) =>
-  BYTE_ORDER_MARK + rows.map((row) => `${row.map(formatCell).join(',')}\r\n`).join('');
+export const writeCsv = (rows: (readonly CsvValue[])[]) => {
+  // Most cells of a log repeat the name of an item.
+  const cache = new Map<CsvValue, string>();
+  const formatCachedCell = (value: CsvValue) => {
+    if (!cache.has(value)) cache.set(value, formatCell(value));
+    return cache.get(value);
+  };
+  return BYTE_ORDER_MARK + rows.map((row) => `${row.map(formatCachedCell).join(',')}\r\n`).join('');
+};
