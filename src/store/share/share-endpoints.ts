@@ -1,26 +1,13 @@
 import type { ShaveSummary } from '../../db/summaries';
-import type { Services } from '../../services/services';
 import { api, toQueryFn } from '../api';
 import type { Dependencies } from '../dependencies';
+import { readPhotoFile, type PhotoProblem } from './read-photo-file';
 
 export type ShareImage = {
   fileName: string;
   jpegBase64: string;
   /** Why the image shows the gradient although the shave has a photo. */
-  photoProblem: 'missing' | 'unreadable' | null;
-};
-
-type PhotoFile = { bytes: Uint8Array | null; problem: ShareImage['photoProblem'] };
-
-const readPhotoFile = async (services: Services, key: string | null): Promise<PhotoFile> => {
-  if (key === null) return { bytes: null, problem: null };
-  try {
-    const bytes = await services.photoFiles.readPhoto(key);
-    return { bytes, problem: bytes ? null : 'missing' };
-  } catch (error) {
-    services.system.logError(error);
-    return { bytes: null, problem: 'unreadable' };
-  }
+  photoProblem: PhotoProblem | null;
 };
 
 const drawShareImage = async (
