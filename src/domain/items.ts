@@ -28,3 +28,11 @@ export const createBlankItem = (category: Category): ItemFields => ({
 /** Shavers call software by its scent ("Seville") and hardware by maker and model ("Merkur 34C"). */
 export const formatShortName = (item: { category: Category; brand: string; name: string }) =>
   MATCHABLE.includes(item.category) ? item.name : formatItemName(item);
+
+/** The short name, told apart from a soap of the same scent: "Seville splash". */
+export const formatListedName = (item: Parameters<typeof formatShortName>[0]) => {
+  const { category, name } = item;
+  const needsNoun =
+    (category === 'splash' || category === 'balm') && !name.toLowerCase().includes(category);
+  return needsNoun ? `${name} ${category}` : formatShortName(item);
+};

@@ -13,15 +13,19 @@ export const formatCount = (count: number, singular: string, plural = `${singula
 /** Formats a YYYY-MM-DD `day`, or a YYYY-MM month, with a date-fns `pattern`. */
 export const formatDate = (day: string, pattern: string) => format(parseISO(day), pattern);
 
-/** "Jan 3" in the year of `today`, else "Jan 3, 2024". */
+/** Within this many days, a month can only mean its latest occurrence. */
+const MAX_DAYS_WITHOUT_YEAR = 300;
+
+const countDaysAgo = (day: string, today: string) =>
+  differenceInCalendarDays(parseISO(today), parseISO(day));
+
+/** "Dec 28" for a recent day, else "Dec 28, 2024". */
 export const formatShortDay = (day: string, today: string) =>
-  formatDate(day, day.slice(0, 4) === today.slice(0, 4) ? 'MMM d' : 'MMM d, yyyy');
+  formatDate(day, countDaysAgo(day, today) <= MAX_DAYS_WITHOUT_YEAR ? 'MMM d' : 'MMM d, yyyy');
 
 /** "Today", "Yesterday", or the short day. */
-export const formatRelativeDay = (day: string, today: string) => {
-  const daysAgo = differenceInCalendarDays(parseISO(today), parseISO(day));
-  return ['Today', 'Yesterday'][daysAgo] ?? formatShortDay(day, today);
-};
+export const formatRelativeDay = (day: string, today: string) =>
+  ['Today', 'Yesterday'][countDaysAgo(day, today)] ?? formatShortDay(day, today);
 
 /** Joins the parts that are present with a bullet. */
 export const joinDetails = (...parts: (string | false | null | undefined)[]) =>

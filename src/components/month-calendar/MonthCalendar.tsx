@@ -81,7 +81,7 @@ export const MonthCalendar = ({
                 onPress={() => onDayPress(day)}
               />
             ) : (
-              <View key={day} className="flex-1" />
+              <View key={day} className="flex-1 p-0.5" />
             ),
           )}
         </View>

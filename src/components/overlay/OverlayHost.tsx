@@ -2,6 +2,7 @@ import { useCallback, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Toast } from '../toast/Toast';
+import { useToastTimeout } from '../toast/useToastTimeout';
 import { HasOverlayContext, SetOverlayContext } from './overlay-context';
 
 type Props = { children: ReactNode };
@@ -14,6 +15,7 @@ export const OverlayHost = ({ children }: Props) => {
   const insets = useSafeAreaInsets();
   const [overlays, setOverlays] = useState(new Map<string, ReactNode>());
   const hasOverlay = overlays.size > 0;
+  useToastTimeout();
 
   const setOverlay = useCallback((id: string, content: ReactNode) => {
     setOverlays((current) => {

@@ -1,5 +1,4 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import { useAppDispatch, useAppSelector } from '../../hooks';
 import { selectToast, toastClosed } from '../../store/toasts';
 import { IconButton } from '../button/IconButton';
@@ -7,24 +6,9 @@ import { TextButton } from '../button/TextButton';
 import { Card } from '../card/Card';
 import { Text } from '../text/Text';
 
-const SHORT_DURATION_MS = 4_000;
-/** Long enough to dry a hand before tapping Undo. */
-const LONG_DURATION_MS = 12_000;
-
 export const Toast = () => {
   const dispatch = useAppDispatch();
   const toast = useAppSelector(selectToast);
-
-  useEffect(() => {
-    if (!toast) return undefined;
-    AccessibilityInfo.announceForAccessibility(toast.message);
-    const needsAttention = toast.actionLabels.length > 0 || toast.tone === 'coral';
-    const timer = setTimeout(
-      () => dispatch(toastClosed(null)),
-      needsAttention ? LONG_DURATION_MS : SHORT_DURATION_MS,
-    );
-    return () => clearTimeout(timer);
-  }, [toast, dispatch]);
 
   if (!toast) return null;
   return (

@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { FieldError, Notice, PickedRow, TextButton } from '../../components';
 import type { ItemSummary } from '../../db/summaries';
-import { CATEGORY_LABELS, getCategoryNoun, SLOT_ORDER, sortBySlot } from '../../domain/categories';
-import { formatItemName, formatShortName } from '../../domain/items';
+import { CATEGORY_LABELS, SLOT_ORDER, sortBySlot } from '../../domain/categories';
+import { formatItemName, formatListedName } from '../../domain/items';
 import { findSlotItem } from '../../domain/shaves';
 import { BladeField } from './BladeField';
 import type { ShaveFormApi } from './form-values';
@@ -38,7 +38,14 @@ export const EquipmentFields = ({ form, recentItems }: Props) => {
         recentItems={recentItems}
         showsWithoutRazor={showsExtras}
       />
-      {razor && <SettingField key={razor.id} control={form.control} razorId={razor.id} />}
+      {razor && (
+        <SettingField
+          key={razor.id}
+          control={form.control}
+          razorId={razor.id}
+          showsWhenEmpty={showsExtras}
+        />
+      )}
       <SlotField slot="brush" {...slotProps} />
       <SlotField slot="soap" {...slotProps} />
       {showsExtras ? (
@@ -49,19 +56,15 @@ export const EquipmentFields = ({ form, recentItems }: Props) => {
             <PickedRow
               key={item.id}
               item={item}
-              name={
-                item.isMatched
-                  ? `${formatShortName(item)} ${getCategoryNoun(item.slot)}`
-                  : formatShortName(item)
-              }
+              name={formatListedName(item)}
               tag={item.isMatched ? 'Matched' : CATEGORY_LABELS[item.slot].singular}
               onRemove={() => toggleItem(item)}
             />
           ))}
           <View className="-mt-1 flex-row">
             <TextButton
-              label="+ Splash, balm, bowl and more"
-              accessibilityLabel="Splash, balm, bowl and more"
+              label="+ Splash, balm, plate and more"
+              accessibilityLabel="Splash, balm, plate and more"
               onPress={() => setShowsExtras(true)}
             />
           </View>

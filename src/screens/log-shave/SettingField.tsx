@@ -9,12 +9,13 @@ import type { ShaveControl } from './form-values';
 
 const LABEL = 'Plate or setting';
 
-type Props = { control: ShaveControl; razorId: string };
+type Props = { control: ShaveControl; razorId: string; showsWhenEmpty: boolean };
 
-export const SettingField = ({ control, razorId }: Props) => {
+export const SettingField = ({ control, razorId, showsWhenEmpty }: Props) => {
   const typed = useWatch({ control, name: 'setting' });
   const remembered = useQuery(shaveEndpoints.getLastSetting, razorId).currentData ?? '';
   const [isEditing, setIsEditing] = useState(false);
+  if (!typed && !remembered && !isEditing && !showsWhenEmpty) return null;
 
   return (
     <View className="pt-2">
