@@ -31,6 +31,7 @@ export { FormatField } from './form/FormatField';
 export { FormTextField } from './form/FormTextField';
 export { showFieldErrors } from './form/show-field-errors';
 export { Suggestions } from './form/Suggestions';
+export { UnarchiveOffer } from './form/UnarchiveOffer';
 export { useDiscardGuard } from './form/useDiscardGuard';
 export { Icon } from './icon/Icon';
 export { ItemPicker } from './item-picker/ItemPicker';

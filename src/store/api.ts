@@ -14,9 +14,11 @@ export const api = createApi({
   endpoints: () => ({}),
 });
 
+export const refetchRecords = () => api.util.invalidateTags(['records']);
+
 /** Refetches the visible queries and tells background tasks that records were committed. */
 export const announceRecordsChanged = (dispatch: Dispatch, source: 'local' | 'sync') => {
-  dispatch(api.util.invalidateTags(['records']));
+  dispatch(refetchRecords());
   dispatch(recordsChanged({ source }));
 };
 

@@ -1,5 +1,6 @@
 import { openConnection } from '../db/connection';
 import type { Services } from '../services/services';
+import { api } from './api';
 import { createAppStore } from './create-store';
 import { deleteUnreferencedPhotos } from './photos';
 import { startPremium } from './premium';
@@ -19,6 +20,7 @@ export const openStore = async (services: Services) => {
     store,
     close: () => {
       for (const stopTask of stopFunctions) stopTask();
+      store.dispatch(api.util.resetApiState());
       return connection.close();
     },
   };

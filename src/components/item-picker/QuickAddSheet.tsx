@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { MAX_NAME_LENGTH, type Category, type Format } from '@third-pass/protocol';
+import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import type { ItemSummary } from '../../db/summaries';
 import { listFittingFormats } from '../../domain/blades/formats';
@@ -11,6 +12,7 @@ import { quickAddFormSchema } from '../../validation/item-form';
 import { FormatField } from '../form/FormatField';
 import { FormTextField } from '../form/FormTextField';
 import { showFieldErrors } from '../form/show-field-errors';
+import { UnarchiveOffer } from '../form/UnarchiveOffer';
 import { Sheet } from '../sheet/Sheet';
 
 type Props = {
@@ -28,7 +30,7 @@ export const QuickAddSheet = ({
   onAdded,
   onClose,
 }: Props) => {
-  const { createId } = useServices();
+  const [id] = useState(useServices().createId);
   const saveItem = useAction(denEndpoints.saveItem);
   const { data: suggestions } = useQuery(denEndpoints.listSuggestions, category);
   const form = useForm({
@@ -44,7 +46,7 @@ export const QuickAddSheet = ({
 
   const addItem = form.handleSubmit(async ({ brand, name, format }) => {
     const outcome = await saveItem(
-      { id: createId(), category, brand, name, format: hasFormat ? format : null },
+      { id, category, brand, name, format: hasFormat ? format : null },
       showFieldErrors(form),
     );
     if (outcome) onAdded({ ...outcome.result, useCount: 0, lastUsedDay: null });
@@ -71,6 +73,9 @@ export const QuickAddSheet = ({
         autoCapitalize="words"
         characterLimit={MAX_NAME_LENGTH}
       />
+      {form.formState.errors.name && (
+        <UnarchiveOffer item={{ id, category, ...form.getValues() }} onUnarchived={onAdded} />
+      )}
       {hasFormat && (
         <FormatField
           category={category}

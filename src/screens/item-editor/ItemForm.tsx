@@ -9,6 +9,7 @@ import {
   RatingInput,
   Screen,
   showFieldErrors,
+  UnarchiveOffer,
   useDiscardGuard,
 } from '../../components';
 import type { ThresholdPreference } from '../../db/blades/thresholds';
@@ -40,12 +41,13 @@ export const ItemForm = ({ params, stored }: Props) => {
     ...params.draft,
   }));
   const form = useForm({ resolver: zodResolver(itemFormSchema), defaultValues });
-  const { control } = form;
+  const {
+    control,
+    formState: { isDirty, errors },
+  } = form;
   const category = useWatch({ control, name: 'category' });
   const { data: suggestions } = useQuery(denEndpoints.listSuggestions, category);
-  const { discardDialog, markSaved } = useDiscardGuard(
-    form.formState.isDirty || params.draft !== undefined,
-  );
+  const { discardDialog, markSaved } = useDiscardGuard(isDirty || params.draft !== undefined);
 
   const submitForm = form.handleSubmit(async (values) => {
     if (!(await saveItem(toItemInput(values, stored), showFieldErrors(form)))) return;
@@ -58,6 +60,11 @@ export const ItemForm = ({ params, stored }: Props) => {
         threshold: values.bladeThreshold ?? defaultThreshold,
       });
   });
+
+  const showUnarchived = ({ id }: { id: string }) => {
+    markSaved();
+    navigation.replace('ItemDetail', { itemId: id });
+  };
 
   return (
     <Screen
@@ -83,6 +90,9 @@ export const ItemForm = ({ params, stored }: Props) => {
           autoCapitalize="words"
           characterLimit={MAX_NAME_LENGTH}
         />
+        {errors.name && !stored && (
+          <UnarchiveOffer item={form.getValues()} onUnarchived={showUnarchived} />
+        )}
         <HardwareFields control={control} category={category} materials={suggestions?.material} />
         {hasField(category, 'scent') && <ScentFields control={control} />}
         {hasField(category, 'matches') && <MatchesField control={control} category={category} />}

@@ -1,7 +1,8 @@
+import { useEffect, useEffectEvent } from 'react';
 import { View } from 'react-native';
 import { Header, LineArt, ScreenFrame, Text, TextButton } from '../../components';
-import { useAppDispatch, useLegalPages, useTask } from '../../hooks';
-import { signIn } from '../../store/account';
+import { useAppDispatch, useAppSelector, useLegalPages, useTask } from '../../hooks';
+import { selectIsSignedIn, signIn } from '../../store/account';
 import { updateSettings } from '../../store/settings';
 
 const FEATURES = [
@@ -24,15 +25,18 @@ export const Onboarding = () => {
   const legalPages = useLegalPages();
   const finishOnboarding = () => runTask(() => dispatch(updateSettings({ hasOnboarded: true })));
 
-  const signInAndFinish = async () => {
-    if (await dispatch(signIn())) finishOnboarding();
-  };
+  // On Android a sign-in can complete through a link, after its browser tab was dismissed.
+  const isSignedIn = useAppSelector(selectIsSignedIn);
+  const handleSignedIn = useEffectEvent(finishOnboarding);
+  useEffect(() => {
+    if (isSignedIn) handleSignedIn();
+  }, [isSignedIn]);
 
   return (
     <ScreenFrame
       header={<Header title="Third Pass" />}
       actions={[
-        { label: 'Sign in to sync', className: 'w-full', onPress: signInAndFinish },
+        { label: 'Sign in to sync', className: 'w-full', onPress: () => dispatch(signIn()) },
         { label: 'Continue without an account', variant: 'primary', onPress: finishOnboarding },
       ]}
     >
