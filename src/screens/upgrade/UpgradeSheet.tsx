@@ -2,14 +2,7 @@ import { useEffect } from 'react';
 import { View } from 'react-native';
 import { Notice, Sheet, TextButton, type ButtonProps } from '../../components';
 import type { Capability } from '../../domain/tier';
-import {
-  useAppDispatch,
-  useAppNavigation,
-  useAppSelector,
-  useQuery,
-  useServices,
-  useTask,
-} from '../../hooks';
+import { useAppDispatch, useAppSelector, useLegalPages, useQuery, useTask } from '../../hooks';
 import {
   premiumEndpoints,
   purchasePremium,
@@ -28,8 +21,7 @@ type Props = { capability: Capability | null };
 
 export const UpgradeSheet = ({ capability }: Props) => {
   const dispatch = useAppDispatch();
-  const navigation = useAppNavigation();
-  const { serverUrl } = useServices();
+  const legalPages = useLegalPages();
   const { data: offer, error, refetch } = useQuery(premiumEndpoints.getOffer);
   const { runTask, isRunning } = useTask();
   const isPremium = useAppSelector(selectTier) === 'premium';
@@ -38,9 +30,6 @@ export const UpgradeSheet = ({ capability }: Props) => {
   useEffect(() => {
     if (isPremium && !isRunning) dispatch(upgradeClosed());
   }, [isPremium, isRunning, dispatch]);
-
-  const openPage = (title: string, path: string) =>
-    navigation.navigate('Browser', { title, url: `${serverUrl}${path}` });
 
   const mainAction: ButtonProps = error
     ? { label: 'Try again', onPress: refetch }
@@ -68,8 +57,9 @@ export const UpgradeSheet = ({ capability }: Props) => {
       {!error && <OfferTerms offer={offer} />}
       <View className="-my-2 flex-row flex-wrap justify-evenly gap-x-4">
         <TextButton label="Restore" onPress={() => runTask(() => dispatch(restorePremium()))} />
-        <TextButton label="Terms" onPress={() => openPage('Terms', '/terms')} />
-        <TextButton label="Privacy" onPress={() => openPage('Privacy', '/privacy')} />
+        {legalPages.map((page) => (
+          <TextButton key={page.label} {...page} />
+        ))}
       </View>
     </Sheet>
   );

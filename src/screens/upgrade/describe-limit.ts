@@ -1,5 +1,5 @@
 import type { Category } from '@third-pass/protocol';
-import { CATEGORY_LABELS } from '../../domain/categories';
+import { getCategoryNoun } from '../../domain/categories';
 import { FREE_ITEMS_PER_CATEGORY, FREE_SHAVES, type Capability } from '../../domain/tier';
 import { formatNumber } from '../../utils/format';
 
@@ -13,7 +13,7 @@ const describeTotal = (total: number, limit: number) =>
 export const describeLimit = (capability: Capability | null): LimitDescription => {
   switch (capability?.name) {
     case 'addItems': {
-      const items = CATEGORY_LABELS[capability.category].plural.toLowerCase();
+      const items = getCategoryNoun(capability.category, 'plural');
       return {
         art: capability.category,
         headline: `Make room for more ${items}`,
