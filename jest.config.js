@@ -34,7 +34,7 @@ module.exports = {
         ],
       },
     },
-    createPhoneProject('ios', ['**/*.test.tsx', '**/*.phone.test.ts']),
-    createPhoneProject('android', ['**/*.phone.test.ts?(x)']),
+    createPhoneProject('ios', ['**/*.test.tsx', '**/*.phone.test.ts', '!**/*.android.test.tsx']),
+    createPhoneProject('android', ['**/*.phone.test.ts?(x)', '**/*.android.test.tsx']),
   ],
 };

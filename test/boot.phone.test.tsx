@@ -10,6 +10,7 @@ const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
 jest.requireActual('../index');
 
 test('index.ts boots offline on the real adapters and reads the subscription', async () => {
+  jest.useFakeTimers();
   const logError = jest.spyOn(console, 'error');
   jest.spyOn(globalThis, 'fetch').mockRejectedValue(new TypeError('Network request failed'));
   nativeModules.StoreBilling.listPurchases.mockResolvedValue([

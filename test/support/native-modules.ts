@@ -68,6 +68,10 @@ export const nativeModules = {
     },
     requestPermissionsAsync: mockResolved(GRANTED),
   },
+  ExpoSecureStore: {
+    getValueWithKeyAsync: mockResolved(null),
+    deleteValueWithKeyAsync: mockResolved(),
+  },
   ExpoSharing: { shareAsync: mockResolved() },
   ExpoNotificationChannelGroupManager: {},
   ExpoNotificationChannelManager: { setNotificationChannelAsync: mockResolved(null) },

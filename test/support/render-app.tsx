@@ -5,6 +5,8 @@ import { createTestServices } from './test-services';
 
 /** Renders the whole app on a simulated phone, past onboarding, and returns its services. */
 export const renderApp = async (deviceState = {}) => {
+  // RTK Query's cache timers would otherwise outlive the test.
+  jest.useFakeTimers();
   const services = createTestServices({ notificationPermission: 'granted', ...deviceState });
   services.keyValue.set('settings', JSON.stringify({ hasOnboarded: true }));
   render(<App services={services} />);
@@ -12,13 +14,18 @@ export const renderApp = async (deviceState = {}) => {
   return services;
 };
 
-export const findButton = (name) => screen.findByRole('button', { name });
+const findEnabledControl = (role, name) => screen.findByRole(role, { name, disabled: false });
+
+export const findButton = (name) => findEnabledControl('button', name);
 
 export const queryHeading = (name) => screen.queryByRole('heading', { name });
 
 export const tapControl = async (role, name) => {
-  const control = await screen.findByRole(role, { name, disabled: false });
-  await act(async () => fireEvent.press(control));
+  const control = await findEnabledControl(role, name);
+  // The handler's promise is not returned, because it can stay pending until a sheet closes.
+  await act(async () => {
+    fireEvent.press(control);
+  });
 };
 
 export const tapButton = (name) => tapControl('button', name);
