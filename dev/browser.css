@@ -13,3 +13,8 @@ textarea {
   outline: none;
   caret-color: #5cf2a6;
 }
+
+/* A phone takes the glyphs that VT323 lacks from its sans-serif font; a browser would use a serif. */
+:root .font-display {
+  font-family: VT323_400Regular, sans-serif;
+}

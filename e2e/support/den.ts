@@ -97,3 +97,42 @@ export const chooseFromLibrary = async (phone, content?) => {
   );
   await (await chooser).setFiles({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer });
 };
+
+const LONG_BRAND = 'The Worshipful Company of Barbers and Perfumers of Köln and Sheffield';
+const LONG_NAME =
+  'Limited Anniversary Edition Mühle-Спутник Extraordinarilylongunbrokenproductname';
+
+/** Every name is near its limit, and the blades stand at 1/1, 7/5 and 540/999. */
+export const buildLongNameDen = () => {
+  const buildLongItem = (category, suffix = '', fields = {}) =>
+    buildItem(category, `${LONG_NAME}${suffix}`, {
+      brand: LONG_BRAND,
+      rating: 4.5,
+      notes: `${LONG_BRAND} ${LONG_NAME}`,
+      ...fields,
+    });
+  const [blade, ...others] = ['blade', 'brush', 'soap', 'splash', 'additionalCare'].map(
+    (category) => buildLongItem(category),
+  );
+  const counts = [
+    [1, 1],
+    [7, 5],
+    [540, 999],
+    [9, 3],
+  ];
+  const razors = counts.map((_, index) =>
+    buildLongItem('razor', ` ${index + 1}`, { material: LONG_BRAND }),
+  );
+  const bladeLoad = counts.map(([uses, threshold], index) =>
+    buildLoad(razors[index], blade, { startUses: uses - 1, threshold }, getInstantDaysAgo(400)),
+  );
+  const shave = bladeLoad.map((load, index) =>
+    buildPastShave(index + 1, [razors[index], blade, ...others], {
+      bladeLoadId: load.id,
+      rating: 4.5,
+      setting: LONG_NAME,
+      notes: LONG_NAME,
+    }),
+  );
+  return { item: [...razors, blade, ...others], bladeLoad, shave };
+};

@@ -7,7 +7,6 @@ import {
 import { findDuplicate } from '../db/items/item-checks';
 import { getItemDetail, listSuggestions } from '../db/items/item-detail';
 import { countItemsByCategory, listItems } from '../db/items/item-lists';
-import { listMatches } from '../db/items/matches';
 import { saveItem } from '../db/items/save-item';
 import { listTags, removeTag, renameTag } from '../db/items/tags';
 import { api, defineAction, defineQuery } from './api';
@@ -18,7 +17,6 @@ export const denEndpoints = api.injectEndpoints({
     findDuplicate: build.query(defineQuery(findDuplicate)),
     getItemDetail: build.query(defineQuery(getItemDetail)),
     listItems: build.query(defineQuery(listItems)),
-    listMatches: build.query(defineQuery(listMatches)),
     listSuggestions: build.query(defineQuery(listSuggestions)),
     listTags: build.query(defineQuery(listTags)),
 

@@ -80,18 +80,18 @@ export const SheetPanel = ({
           <IconButton icon="close" label="Close" color={tone} onPress={onClose} />
         </View>
         {fullHeight ? (
-          <View className="flex-1 px-gutter pb-2">{children}</View>
+          <View className="flex-1 px-gutter">{children}</View>
         ) : (
           <ScrollView
             keyboardShouldPersistTaps="handled"
             className="grow-0"
-            contentContainerClassName="gap-3 px-gutter pb-gutter"
+            contentContainerClassName={`gap-3 px-gutter ${actions ? 'pb-1' : 'pb-gutter'}`}
           >
             {children}
           </ScrollView>
         )}
         {actions && (
-          <View className="px-gutter pb-gutter">
+          <View className="px-gutter pb-gutter pt-3">
             <ButtonRow buttons={actions} />
           </View>
         )}

@@ -1,4 +1,5 @@
-import { and, desc, eq, inArray, isNull, or } from 'drizzle-orm';
+import { and, desc, eq, inArray, isNull, or, sql, type SQL } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/sqlite-core';
 import { MATCHABLE } from '../../domain/categories';
 import { RefusalError } from '../../domain/errors';
 import { isIn } from '../bulk-sql';
@@ -25,17 +26,33 @@ const listPairs = async ({ db }: QueryContext, itemId: string) => {
   }));
 };
 
-/** The items paired with `itemId`, most recently used first. */
-export const listMatches = async (context: QueryContext, itemId: string) => {
-  const matchIds = (await listPairs(context, itemId)).map(({ matchId }) => matchId);
-  if (matchIds.length === 0) return [];
-  return context.db
-    .select(itemSummaryColumns)
-    .from(items)
-    .where(and(isIn(items.id, matchIds), IS_LIVE_ITEM, inArray(items.category, MATCHABLE)))
+const owners = alias(items, 'owners');
+
+/** The items paired with each item that satisfies `ownerCondition`, most recently used first. */
+const selectMatches = ({ db }: QueryContext, ownerCondition: SQL) => {
+  const { itemAId, itemBId } = matchPairs;
+  return db
+    .selectDistinct({ ...itemSummaryColumns, ownerId: owners.id })
+    .from(owners)
+    .innerJoin(matchPairs, or(eq(itemAId, owners.id), eq(itemBId, owners.id)))
+    .innerJoin(items, eq(items.id, sql`iif(${itemAId} = ${owners.id}, ${itemBId}, ${itemAId})`))
+    .where(
+      and(
+        ownerCondition,
+        isNull(matchPairs.deletedAt),
+        IS_LIVE_ITEM,
+        inArray(items.category, MATCHABLE),
+      ),
+    )
     .orderBy(desc(items.lastUsedAt), items.nameKey)
     .all();
 };
+
+export const listMatches = (context: QueryContext, itemId: string) =>
+  selectMatches(context, eq(owners.id, itemId));
+
+export const listSoapMatches = (context: QueryContext) =>
+  selectMatches(context, eq(owners.category, 'soap'));
 
 export const setMatches = async (tx: Transaction, itemId: string, matchIds: string[]) => {
   const pairs = await listPairs(tx, itemId);

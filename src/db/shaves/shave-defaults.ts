@@ -1,5 +1,6 @@
 import type { QueryContext } from '../context';
 import { listRecentItems } from '../items/item-lists';
+import { listSoapMatches } from '../items/matches';
 import { findLatestShave, getShave, listShavesWith } from './shave-queries';
 
 const RECENT_ITEMS_PER_SLOT = 6;
@@ -13,7 +14,7 @@ export const getShaveDefaults = async (
   const stored = shaveId ? await getShave(context, shaveId) : null;
   const { area, passes } = stored ?? (await findLatestShave(context)) ?? FIRST_SHAVE_DEFAULTS;
   const recentItems = await listRecentItems(context, RECENT_ITEMS_PER_SLOT);
-  return { stored, area, passes, recentItems };
+  return { stored, area, passes, recentItems, soapMatches: await listSoapMatches(context) };
 };
 
 export type ShaveDefaults = Awaited<ReturnType<typeof getShaveDefaults>>;

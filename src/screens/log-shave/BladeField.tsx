@@ -8,6 +8,7 @@ import { NO_BLADE_OPTION, type BladeOption } from '../../domain/blades/options';
 import { assignSlots, findSlotItem } from '../../domain/shaves';
 import { useQuery } from '../../hooks';
 import { bladeEndpoints } from '../../store/blades';
+import type { PickedItem } from '../../validation/picked-item';
 import { PROPOSED_BLADE } from '../../validation/shave-form';
 import { BladePreview, isDueBeforeShave } from './BladePreview';
 import { getSelectedOption, toBladeOptionsInput, type ShaveControl } from './form-values';
@@ -25,7 +26,7 @@ type Props = {
 
 export const BladeField = ({
   control,
-  picker: { picks, setPicks, toggleItem },
+  picker: { picks, setPicks },
   recentItems,
   showsWithoutRazor,
 }: Props) => {
@@ -52,7 +53,7 @@ export const BladeField = ({
     setIsPickerOpen(false);
   };
 
-  const pickBlade = (item: ItemSummary) => {
+  const pickBlade = (item: Omit<PickedItem, 'slot'>) => {
     setPicks([...otherPicks, ...assignSlots([item])]);
     setBlade(PROPOSED_BLADE);
     setIsPickerOpen(false);
@@ -85,7 +86,7 @@ export const BladeField = ({
                 <ItemChips
                   items={assignSlots(fittingBlades.slice(0, MAX_BLADE_CHIPS))}
                   selectedIds={[]}
-                  onToggle={toggleItem}
+                  onToggle={pickBlade}
                 />
               )}
               <Chip

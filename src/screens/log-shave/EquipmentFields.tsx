@@ -2,7 +2,7 @@ import type { Category } from '@third-pass/protocol';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { FieldError, Notice, PickedRow, TextButton } from '../../components';
-import type { ItemSummary } from '../../db/summaries';
+import type { ShaveDefaults } from '../../db/shaves/shave-defaults';
 import { CATEGORY_LABELS, SLOT_ORDER, sortBySlot } from '../../domain/categories';
 import { formatItemName, formatListedName } from '../../domain/items';
 import { findSlotItem } from '../../domain/shaves';
@@ -15,10 +15,10 @@ import { usePicks } from './usePicks';
 const MAIN_SLOTS: Category[] = ['razor', 'blade', 'brush', 'soap'];
 const EXTRA_SLOTS = SLOT_ORDER.filter((slot) => !MAIN_SLOTS.includes(slot));
 
-type Props = { form: ShaveFormApi; recentItems: ItemSummary[] };
+type Props = { form: ShaveFormApi; defaults: ShaveDefaults };
 
-export const EquipmentFields = ({ form, recentItems }: Props) => {
-  const picker = usePicks(form);
+export const EquipmentFields = ({ form, defaults: { recentItems, soapMatches } }: Props) => {
+  const picker = usePicks(form, soapMatches);
   const [showsExtras, setShowsExtras] = useState(false);
   const { picks, toggleItem } = picker;
   const razor = findSlotItem(picks, 'razor');

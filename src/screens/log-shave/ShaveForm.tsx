@@ -65,7 +65,7 @@ export const ShaveForm = ({ title, params, defaults }: Props) => {
       ]}
     >
       <TimeAndArea control={control} />
-      <EquipmentFields form={form} recentItems={defaults.recentItems} />
+      <EquipmentFields form={form} defaults={defaults} />
       <ResultFields control={control} />
       {photoKey !== null && (
         <Section
