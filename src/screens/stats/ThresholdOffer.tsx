@@ -3,26 +3,23 @@ import { View } from 'react-native';
 import { Button, Icon, Text } from '../../components';
 import type { BladeCurve } from '../../db/stats';
 import { formatItemName } from '../../domain/items';
-import { useAction, useAppDispatch, useAppSelector } from '../../hooks';
+import { useAppSelector, useUndoableAction } from '../../hooks';
 import { bladeEndpoints } from '../../store/blades';
 import { selectDefaultThreshold } from '../../store/settings';
-import { showUndoToast } from '../../store/undo';
 import { formatCount } from '../../utils/format';
 
 type Props = { blade: BladeCurve['blade']; lastGoodUse: number };
 
 export const ThresholdOffer = ({ blade, lastGoodUse }: Props) => {
-  const dispatch = useAppDispatch();
   const defaultThreshold = useAppSelector(selectDefaultThreshold);
-  const setPreferredThreshold = useAction(bladeEndpoints.setPreferredThreshold);
+  const setPreferredThreshold = useUndoableAction(bladeEndpoints.setPreferredThreshold);
   const isApplied = (blade.bladeThreshold ?? defaultThreshold) === lastGoodUse;
 
-  const applyThreshold = async () => {
-    const outcome = await setPreferredThreshold({ bladeId: blade.id, threshold: lastGoodUse });
-    if (!outcome) return;
-    const message = `${formatItemName(blade)} is now due after ${formatCount(lastGoodUse, 'use')}`;
-    dispatch(showUndoToast(message, outcome.revisions));
-  };
+  const applyThreshold = () =>
+    setPreferredThreshold(
+      { bladeId: blade.id, threshold: lastGoodUse },
+      `${formatItemName(blade)} is now due after ${formatCount(lastGoodUse, 'use')}`,
+    );
 
   return (
     <View className="min-h-control flex-row flex-wrap content-center items-center justify-between gap-2">
