@@ -45,6 +45,13 @@ test.describe('a subscriber', () => {
     await expectRow(phone, /^Slant, 0 uses, Razor • Last used /);
   });
 
+  test('clears a filter that matches nothing', async ({ phone }) => {
+    await phone.tapButton('Area: All areas');
+    await phone.tapCheckbox('Body');
+    await phone.tapButton('Show all shaves');
+    await expectTile(phone, 'Shaves: 11');
+  });
+
   test('switches most used from hardware to software', async ({ phone }) => {
     await expectRow(phone, 'Slant, 9 uses, Razor');
     await phone.tapButton('Most used: Hardware');
@@ -81,7 +88,7 @@ test.describe('a subscriber', () => {
 
   test('sees blade life and pairings', async ({ phone }) => {
     await phone.tapTab('Blades');
-    await expectRow(phone, 'Astra, 3.0 uses, 3 blades • longest 3');
+    await expectRow(phone, 'Astra, 3 uses, 3 blades • longest 3');
     await expectRow(phone, 'Slant, with Astra, average rating 4.0, 9 rated shaves');
   });
 
@@ -129,9 +136,8 @@ test('an empty log leads to Log shave', async ({ phone }) => {
   await expect(phone.getByRole('button', 'Save shave')).toBeVisible();
 });
 
-test('a log older than the period is one tap away', async ({ phone }) => {
+test('a log older than 12 months opens on all time', async ({ phone }) => {
   await openStats(phone, { records: buildOneBladeLog([4, 4], 800) });
-  await phone.tapButton('Show all shaves');
   await expectTile(phone, 'Shaves: 2');
 });
 

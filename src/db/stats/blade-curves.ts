@@ -1,10 +1,10 @@
-import { and, count, eq, isNotNull, isNull, sql } from 'drizzle-orm';
+import { and, count, eq, isNotNull, sql } from 'drizzle-orm';
 import type { StatsFilter } from '../../domain/stats/filter';
 import { buildRatingCurve } from '../../domain/stats/rating-curve';
 import { groupBy } from '../../utils/collections';
-import { isIn } from '../bulk-sql';
 import type { Database } from '../connection';
-import { bladeLoads, items, shaves } from '../schema';
+import { bladeLoads, shaves } from '../schema';
+import { listNamedItems } from './named-items';
 import { matchesFilter } from './shave-filter';
 
 export type BladeCurve = Awaited<ReturnType<typeof listBladeCurves>>[number];
@@ -28,16 +28,7 @@ const listUsePoints = (db: Database, filter: StatsFilter) =>
 /** Rating by use number for each blade item, the one with the most rated shaves first. */
 export const listBladeCurves = async (db: Database, filter: StatsFilter) => {
   const pointsByBlade = groupBy(await listUsePoints(db, filter), ({ bladeId }) => bladeId);
-  const blades = await db
-    .select({
-      id: items.id,
-      brand: items.brand,
-      name: items.name,
-      bladeThreshold: items.bladeThreshold,
-    })
-    .from(items)
-    .where(and(isIn(items.id, pointsByBlade.keys()), isNull(items.deletedAt)))
-    .orderBy(items.nameKey, items.id);
+  const blades = await listNamedItems(db, pointsByBlade.keys());
   return blades
     .map((blade) => ({ blade, ...buildRatingCurve(pointsByBlade.get(blade.id) ?? []) }))
     .sort((a, b) => b.ratedCount - a.ratedCount);

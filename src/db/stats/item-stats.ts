@@ -31,28 +31,37 @@ const getLowerBound = ({ period, today }: StatsFilter) => {
   return firstDay ? Date.parse(firstDay) - millisecondsInDay : 0;
 };
 
-/** Grouping before the join to `items` reads `shave_items_by_item` in order, with no sort. */
-const selectUsage = (db: Database, filter: StatsFilter, isInScope: SQL | undefined) =>
+/** `distinct` makes SQLite copy these columns to a temporary index, which is quicker to probe than `shaves`. */
+const selectFilteredShaves = (db: Database, filter: StatsFilter) =>
   db
+    .selectDistinct({ performedAt: shaves.performedAt, id: shaves.id, rating: shaves.rating })
+    .from(shaves)
+    .where(matchesFilter(filter))
+    .as('filtered_shaves');
+
+/** A cross join fixes the join order: `shave_items_by_item` is read first, so grouping needs no sort. */
+const selectUsage = (db: Database, filter: StatsFilter, isInScope: SQL | undefined) => {
+  const filteredShaves = selectFilteredShaves(db, filter);
+  return db
     .select({
       itemId: shaveItems.itemId,
       shaveCount: count().as('shave_count'),
-      ratedCount: count(shaves.rating).as('rated_count'),
-      averageRating: avg(shaves.rating).as('average_rating'),
+      ratedCount: count(filteredShaves.rating).as('rated_count'),
+      averageRating: avg(filteredShaves.rating).as('average_rating'),
     })
     .from(shaveItems)
-    // A cross join fixes the join order in SQLite.
-    .crossJoin(shaves)
+    .crossJoin(filteredShaves)
     .where(
       and(
         inArray(shaveItems.itemId, db.select({ id: items.id }).from(items).where(isInScope)),
         gte(shaveItems.usedAt, getLowerBound(filter)),
-        eq(shaves.id, shaveItems.shaveId),
-        matchesFilter(filter),
+        eq(filteredShaves.performedAt, shaveItems.usedAt),
+        eq(filteredShaves.id, shaveItems.shaveId),
       ),
     )
     .groupBy(shaveItems.itemId)
     .as('usage');
+};
 
 /** The items of `scope` that are active or were used in the filtered shaves, in name order. */
 export const listItemStats = (db: Database, { filter, scope }: ScopedFilter) => {

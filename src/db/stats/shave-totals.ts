@@ -1,4 +1,4 @@
-import { count, isNull, sql, type SQL } from 'drizzle-orm';
+import { count, sql, type SQL } from 'drizzle-orm';
 import type { StatsFilter } from '../../domain/stats/filter';
 import { buildMonthlyTimeline, buildWeeklyTimeline } from '../../domain/stats/timeline';
 import type { Database } from '../connection';
@@ -6,15 +6,6 @@ import { shaves } from '../schema';
 import { matchesFilter, selectUsedPieceIds } from './shave-filter';
 
 export type Totals = { shaveCount: number; averageRating: number | null; pieceCount: number };
-
-export const hasAnyShave = async (db: Database) => {
-  const rows = await db
-    .select({ id: shaves.id })
-    .from(shaves)
-    .where(isNull(shaves.deletedAt))
-    .limit(1);
-  return rows.length > 0;
-};
 
 export const getTotals = async (db: Database, filter: StatsFilter): Promise<Totals> => {
   const [totals] = await db

@@ -1,11 +1,22 @@
+import { isNull, max } from 'drizzle-orm';
 import type { ScopedFilter, StatsFilter } from '../../domain/stats/filter';
 import { assertAllowed } from '../../domain/tier';
 import type { QueryContext } from '../context';
+import { shaves } from '../schema';
 import { listBladeCurves } from './blade-curves';
 import { listBladeLives } from './blade-lives';
 import { listItemStats } from './item-stats';
 import { listPairings } from './pairings';
-import { getTimeline, getTotals, hasAnyShave } from './shave-totals';
+import { getTimeline, getTotals } from './shave-totals';
+
+/** Null for an empty log. */
+export const getLastShaveDay = async ({ db }: QueryContext) => {
+  const [row] = await db
+    .select({ day: max(shaves.localDay) })
+    .from(shaves)
+    .where(isNull(shaves.deletedAt));
+  return row?.day ?? null;
+};
 
 // One query per view, so that a view's figures describe the same state and appear together.
 
@@ -15,7 +26,6 @@ export const getOverviewStats = async (
 ) => {
   assertAllowed(getTier(), { name: 'stats' });
   return {
-    isLogEmpty: !(await hasAnyShave(db)),
     totals: await getTotals(db, filter),
     timeline: await getTimeline(db, filter),
     curves: await listBladeCurves(db, filter),

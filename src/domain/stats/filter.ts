@@ -22,11 +22,17 @@ export const getScopeCategories = (scope: ItemScope): readonly Category[] => {
   return scope === 'software' ? SOFTWARE : [scope];
 };
 
+const getFirstDayOf12Months = (today: LocalDay) => `${shiftMonth(toMonth(today), -11)}-01`;
+
 /**
  * The first day of `period`, or null for all time. A period has no last day: after a flight west,
  * the latest shave's local day can be later than `today`.
  */
 export const getFirstDay = (period: Period, today: LocalDay): LocalDay | null => {
   if (period === 'allTime') return null;
-  return period === 'last30Days' ? shiftDay(today, -29) : `${shiftMonth(toMonth(today), -11)}-01`;
+  return period === 'last30Days' ? shiftDay(today, -29) : getFirstDayOf12Months(today);
 };
+
+/** Twelve months, unless the whole log is older, as an imported one can be. */
+export const getDefaultPeriod = (lastShaveDay: LocalDay, today: LocalDay): Period =>
+  lastShaveDay < getFirstDayOf12Months(today) ? 'allTime' : 'last12Months';

@@ -1,6 +1,6 @@
 import { EmptyState, QueryBoundary } from '../../components';
 import type { ItemScope, ScopedFilter } from '../../domain/stats/filter';
-import { useAppNavigation, useQuery } from '../../hooks';
+import { useQuery } from '../../hooks';
 import { statsEndpoints } from '../../store/stats';
 import { ItemRankingSection } from './rankings/ItemRankingSection';
 import { RatingByUse } from './RatingByUse';
@@ -22,26 +22,10 @@ export const OverviewTab = ({
   onBladeChange,
   onClearFilter,
 }: Props) => {
-  const navigation = useAppNavigation();
   const query = useQuery(statsEndpoints.getOverviewStats, { filter, scope });
   return (
     <QueryBoundary query={query}>
-      {({ isLogEmpty, totals, timeline, curves, items }) => {
-        if (isLogEmpty) {
-          return (
-            <EmptyState
-              art="razor"
-              title="No shaves to count yet"
-              message="Your stats start with the first shave you log."
-              action={{
-                label: 'Log a shave',
-                variant: 'primary',
-                icon: 'plus',
-                onPress: () => navigation.navigate('LogShave', {}),
-              }}
-            />
-          );
-        }
+      {({ totals, timeline, curves, items }) => {
         if (totals.shaveCount === 0) {
           return (
             <EmptyState

@@ -1,49 +1,46 @@
-import { useState } from 'react';
-import { TabScreen } from '../../components';
-import type { ItemScope } from '../../domain/stats/filter';
-import { useToday } from '../../hooks';
-import { BladesTab } from './BladesTab';
-import { FilterBar, type FilterChoice } from './FilterBar';
-import { GearTab } from './GearTab';
-import { OverviewTab } from './OverviewTab';
+import { EmptyState, QueryBoundary, TabScreen } from '../../components';
+import { useAppNavigation, useQuery } from '../../hooks';
+import { statsEndpoints } from '../../store/stats';
 import { StatsOffer } from './StatsOffer';
+import { StatsViews } from './StatsViews';
 import { useStatsAccess } from './useStatsAccess';
-import { ViewTabs, type ViewName } from './ViewTabs';
+
+const EmptyLog = () => {
+  const navigation = useAppNavigation();
+  return (
+    <EmptyState
+      art="razor"
+      title="No shaves to count yet"
+      message="Your stats start with the first shave you log."
+      action={{
+        label: 'Log a shave',
+        variant: 'primary',
+        icon: 'plus',
+        onPress: () => navigation.navigate('LogShave', {}),
+      }}
+    />
+  );
+};
+
+const PremiumStats = () => {
+  const query = useQuery(statsEndpoints.getLastShaveDay);
+  return (
+    <TabScreen>
+      <QueryBoundary query={query}>
+        {(lastShaveDay) =>
+          lastShaveDay ? <StatsViews lastShaveDay={lastShaveDay} /> : <EmptyLog />
+        }
+      </QueryBoundary>
+    </TabScreen>
+  );
+};
 
 export const Stats = () => {
   const { hasAccess, upgradeButton } = useStatsAccess();
-  const [view, setView] = useState<ViewName>('Overview');
-  const [choice, setChoice] = useState<FilterChoice>({ period: 'last12Months', area: null });
-  const [scope, setScope] = useState<ItemScope>('hardware');
-  const [bladeId, setBladeId] = useState<string | null>(null);
-  const filter = { ...choice, today: useToday() };
-
-  if (!hasAccess) {
-    return (
-      // The key gives the offer its own scroll position, so that Stats opens at the top after a purchase.
-      <TabScreen key="offer" actions={[upgradeButton]}>
-        <StatsOffer />
-      </TabScreen>
-    );
-  }
+  if (hasAccess) return <PremiumStats />;
   return (
-    <TabScreen>
-      <FilterBar value={choice} onChange={setChoice} />
-      <ViewTabs value={view} onChange={setView} />
-      {view === 'Overview' && (
-        <OverviewTab
-          filter={filter}
-          scope={scope}
-          bladeId={bladeId}
-          onScopeChange={setScope}
-          onBladeChange={setBladeId}
-          onClearFilter={() => setChoice({ period: 'allTime', area: null })}
-        />
-      )}
-      {view === 'Gear' && <GearTab filter={filter} scope={scope} onScopeChange={setScope} />}
-      {view === 'Blades' && (
-        <BladesTab filter={filter} bladeId={bladeId} onBladeChange={setBladeId} />
-      )}
+    <TabScreen actions={[upgradeButton]}>
+      <StatsOffer />
     </TabScreen>
   );
 };

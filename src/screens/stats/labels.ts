@@ -16,5 +16,7 @@ export const getScopeLabel = (scope: ItemScope) => {
   return scope === 'software' ? 'Software' : CATEGORY_LABELS[scope].plural;
 };
 
+export const roundToTenth = (value: number) => Math.round(value * 10) / 10;
+
 /** One decimal place. `toFixed` alone rounds 4.35 down, since its binary value is slightly less. */
-export const formatAverage = (average: number) => (Math.round(average * 10) / 10).toFixed(1);
+export const formatAverage = (average: number) => roundToTenth(average).toFixed(1);

@@ -2,7 +2,7 @@ import type { BladeLife, Pairing } from '../../../db/stats';
 import { formatItemName } from '../../../domain/items';
 import { MIN_RATED_SHAVES } from '../../../domain/stats/ratings';
 import { formatCount, formatNumber, joinDetails } from '../../../utils/format';
-import { formatAverage } from '../labels';
+import { roundToTenth } from '../labels';
 import { describeAverageRating, type Ranking } from './ranking';
 
 export const BLADE_LIFE: Ranking<BladeLife> = {
@@ -15,7 +15,7 @@ export const BLADE_LIFE: Ranking<BladeLife> = {
       formatCount(pieceCount, 'blade'),
       pieceCount > 1 && `longest ${formatNumber(maxUses)}`,
     ),
-    value: `${formatAverage(averageUses)} uses`,
+    value: formatCount(roundToTenth(averageUses), 'use'),
     // A count can be corrected to 0.
     fraction: averageUses / Math.max(1, first.averageUses),
   }),
