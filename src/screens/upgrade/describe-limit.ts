@@ -29,13 +29,13 @@ export const describeLimit = (capability: Capability | null): LimitDescription =
     case 'randomize':
       return {
         art: 'soap',
-        headline: 'Roll a shave you have never tried',
+        headline: 'Roll an untried shave',
         explanation: 'Randomize is part of Premium.',
       };
     case 'stats':
       return {
         art: 'blade',
-        headline: 'See what gives your best shaves',
+        headline: 'See what shaves you best',
         explanation: 'Stats are part of Premium.',
       };
     case 'itemImages':
