@@ -1,12 +1,12 @@
-import { drizzle, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
-import type { PgDatabase } from 'drizzle-orm/pg-core';
+import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import { Pool } from 'pg';
 import { migrateDatabase } from './migrate';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
 
 /** The pool or one of its transactions. */
-export type Database = PgDatabase<NodePgQueryResultHKT>;
+export type Database = NodePgDatabase;
+export type PooledDatabase = Database & { $client: Pool };
 
 export const openDatabase = async (url: string, onConnectionError: (error: Error) => void) => {
   const pool = new Pool({ connectionString: url, connectionTimeoutMillis: CONNECTION_TIMEOUT_MS });

@@ -4,6 +4,7 @@ import { lockUser } from '../account/lock-user';
 import type { Context } from '../context';
 import type { Database } from '../database/open-database';
 import { photos, records } from '../database/schema';
+import { runTransaction } from '../database/transactions';
 import { HttpError } from '../http/errors';
 
 export const IS_UNREFERENCED_PHOTO = sql`not exists (
@@ -40,7 +41,7 @@ export const getMediaStatus = async (context: Context, userId: string): Promise<
 
 /** A key always names the same picture, so a repeated upload changes nothing. */
 export const storePhoto = (context: Context, userId: string, key: string, bytes: Buffer) =>
-  context.db.transaction(async (tx) => {
+  runTransaction(context.db, async (tx) => {
     // Without the lock, parallel uploads could each fit the quota and exceed it together.
     await lockUser(tx, userId);
     if ((await tx.$count(photos, matchPhoto(userId, key))) > 0) return;

@@ -13,6 +13,7 @@ import { createAuthenticator } from '../auth/sessions';
 import type { Context } from '../context';
 import type { Database } from '../database/open-database';
 import { users } from '../database/schema';
+import { runTransaction } from '../database/transactions';
 import { formatCursor, resolveCursor } from './cursor';
 import { readPage } from './read-page';
 import { validateChanges } from './validate-changes';
@@ -24,9 +25,9 @@ const mergePreferences = async (tx: Database, user: User, preferences: Preferenc
   return preferences;
 };
 
-const exchangeChanges = (db: Database, userId: string, request: SyncRequest) => {
+const exchangeChanges = ({ db }: Context, userId: string, request: SyncRequest) => {
   const { changes, refusals } = validateChanges(request.changes);
-  return db.transaction(async (tx): Promise<SyncResponse> => {
+  return runTransaction(db, async (tx): Promise<SyncResponse> => {
     // The lock makes sequences commit in order, so a cursor cannot pass one that is still open.
     const user = await lockUser(tx, userId);
     // Reading before writing keeps the phone's own changes out of its reply.
@@ -50,6 +51,6 @@ export const syncRoutes: FastifyPluginAsyncZod<Context> = async (server, context
       bodyLimit: MAX_SYNC_BODY_BYTES,
       schema: { body: syncRequestSchema },
     },
-    ({ userId, body }) => exchangeChanges(context.db, userId, body),
+    ({ userId, body }) => exchangeChanges(context, userId, body),
   );
 };

@@ -1,11 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { getLivePhotoKey, isNewerVersion, type Change } from '@third-pass/protocol';
-import { and, eq, inArray, sql } from 'drizzle-orm';
 import type { User } from '../account/lock-user';
 import type { Database } from '../database/open-database';
-import { commits, records, users } from '../database/schema';
 import { deleteUnreferencedPhotos } from '../media/photos';
 import { toChange } from './read-page';
+import { getCommitStatement, getReadStatement } from './write-statements';
 
 type Head = Pick<User, 'lastSequence' | 'lastCommitId'>;
 
@@ -14,11 +13,7 @@ const getKey = ({ kind, record }: Change) => `${kind}:${record.id}`;
 const readStoredVersions = async (tx: Database, userId: string, changes: Change[]) => {
   if (changes.length === 0) return [];
   const ids = changes.map(({ record }) => record.id);
-  const rows = await tx
-    .select({ kind: records.kind, json: records.json })
-    .from(records)
-    .where(and(eq(records.userId, userId), inArray(records.id, ids)));
-  return rows.map(toChange);
+  return (await getReadStatement(tx).execute({ userId, ids })).map(toChange);
 };
 
 /** The newest of `changes` for each record, where it is newer than the stored version. */
@@ -35,27 +30,15 @@ const selectWinners = (changes: Change[], storedVersions: Change[]) => {
 
 const commitChanges = async (tx: Database, user: User, changes: Change[]): Promise<Head> => {
   const head = { lastSequence: user.lastSequence + changes.length, lastCommitId: randomUUID() };
-  const rows = changes.map((change, index) => ({
+  await getCommitStatement(tx).execute({
+    ...head,
     userId: user.id,
-    id: change.record.id,
-    kind: change.kind,
-    sequence: user.lastSequence + index + 1,
-    json: JSON.stringify(change.record),
-    photoKey: getLivePhotoKey(change),
-  }));
-  await tx
-    .insert(records)
-    .values(rows)
-    .onConflictDoUpdate({
-      target: [records.userId, records.id, records.kind],
-      set: {
-        sequence: sql`excluded.sequence`,
-        json: sql`excluded.json`,
-        photoKey: sql`excluded.photo_key`,
-      },
-    });
-  await tx.insert(commits).values({ userId: user.id, id: head.lastCommitId });
-  await tx.update(users).set(head).where(eq(users.id, user.id));
+    ids: changes.map(({ record }) => record.id),
+    kinds: changes.map(({ kind }) => kind),
+    sequences: changes.map((_, index) => user.lastSequence + index + 1),
+    jsonTexts: changes.map(({ record }) => JSON.stringify(record)),
+    photoKeys: changes.map(getLivePhotoKey),
+  });
   return head;
 };
 
