@@ -30,6 +30,18 @@ export const DevPanel = ({ device, serverUrl }: Props) => {
             onChange={(purchaseOutcome) => setState({ purchaseOutcome })}
           />
         </Field>
+        <View>
+          <Checkbox
+            label="Bought on another phone"
+            checked={state.hasRestorablePurchase}
+            onChange={(hasRestorablePurchase) => setState({ hasRestorablePurchase })}
+          />
+          <Checkbox
+            label="Store unavailable"
+            checked={state.isStoreUnavailable}
+            onChange={(isStoreUnavailable) => setState({ isStoreUnavailable })}
+          />
+        </View>
       </Section>
       <Section title="Phone">
         <View>

@@ -1,13 +1,15 @@
 import { randomBytes } from 'node:crypto';
 import { expect } from '@playwright/test';
+import { createSignInRequest } from '../../dev/server/sign-in-client';
 import { readMailedCode } from '../../dev/stand-ins/mailer';
+import { buildLoadedDen } from './den';
 
 /** An address of its own for each test, since all tests share one server. */
 export const createEmail = (name = 'shaver') =>
   `${name}.${randomBytes(3).toString('hex')}@example.com`;
 
 /** The API's origin, as the app in `page` uses it. */
-export const getServerUrl = (page) => page.evaluate(() => globalThis.serverUrl);
+const getServerUrl = (page) => page.evaluate(() => globalThis.serverUrl);
 
 export const submitEmail = async (page, email) => {
   await page.getByLabel('Email address').fill(email);
@@ -39,3 +41,53 @@ export const signIn = async (phone, email, buttonName?) => {
 
 export const getSyncRow = (phone, status = '') =>
   phone.page.getByRole('button', { name: `Sync: ${status}` });
+
+export const expectUpToDate = (phone) => expect(getSyncRow(phone, 'Up to date')).toBeVisible();
+
+/** Ends in Settings, synced. By default the Merkur holds an Astra with 2 uses. */
+export const openSignedIn = async (
+  phone,
+  email = createEmail(),
+  records = buildLoadedDen({ uses: 2 }),
+) => {
+  await phone.openApp({ records });
+  await phone.tapButton('Settings');
+  await signIn(phone, email);
+  await expectUpToDate(phone);
+};
+
+export const confirmSheet = (phone, name) =>
+  phone.getByRole('dialog').getByRole('button', { name, exact: true }).click();
+
+export const signOut = async (phone) => {
+  await phone.tapButton('Sign out');
+  await confirmSheet(phone, 'Sign out');
+};
+
+/** Ends at the question that follows a sign-in as someone else. */
+export const switchAccount = async (phone, email = createEmail('other')) => {
+  await signOut(phone);
+  await signIn(phone, email);
+  await expect(phone.getByRole('dialog', 'Whose den is this?')).toBeVisible();
+};
+
+/** Shows one of the server's pages in place of the app, by default the sign-in page. */
+export const openServerPage = async (phone, path?) => {
+  await phone.openApp();
+  const serverUrl = await getServerUrl(phone.page);
+  await phone.page.goto(path ? `${serverUrl}${path}` : createSignInRequest(serverUrl).url);
+};
+
+/** Passes the JSON replies to URLs that match `pattern` through `transformReply`. */
+export const rewriteReplies = (phone, pattern, transformReply) =>
+  phone.page.route(pattern, async (route) => {
+    const response = await route.fetch();
+    await route.fulfill({ response, json: transformReply(await response.json()) });
+  });
+
+/** Restarts the app without its token, as on a phone restored from a backup, and opens Settings. */
+export const loseToken = async (phone) => {
+  await phone.page.evaluate(() => localStorage.removeItem('dev.secure.session'));
+  await phone.page.reload();
+  await phone.tapButton('Settings');
+};
