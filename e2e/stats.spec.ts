@@ -14,6 +14,11 @@ test.describe('a free user', () => {
     await expect(phone.getText(/\d/)).toHaveCount(0);
   });
 
+  test('gets the upgrade sheet from a locked view', async ({ phone }) => {
+    await phone.tapButton(/^Shaves per month/);
+    await expect(phone.getByRole('dialog', 'Third Pass Premium')).toBeVisible();
+  });
+
   test('gets Stats right after a purchase', async ({ phone }) => {
     await phone.tapButton('Unlock Stats');
     await phone.tapButton('Subscribe');

@@ -20,7 +20,7 @@ export const StatsRanking = ({ route: { params: request } }: Props) => {
   if (!hasAccess) {
     return (
       <Screen title={title} actions={[upgradeButton]}>
-        <StatsOffer />
+        <StatsOffer onUpgrade={upgradeButton.onPress} />
       </Screen>
     );
   }

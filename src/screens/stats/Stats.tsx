@@ -40,7 +40,7 @@ export const Stats = () => {
   if (hasAccess) return <PremiumStats />;
   return (
     <TabScreen actions={[upgradeButton]}>
-      <StatsOffer />
+      <StatsOffer onUpgrade={upgradeButton.onPress} />
     </TabScreen>
   );
 };

@@ -1,6 +1,6 @@
 import type { Category } from '@third-pass/protocol';
 import { View } from 'react-native';
-import { Card, Icon, Label, LineArt, Section, Text } from '../../components';
+import { Card, Icon, Label, LineArt, Section, Text, Touchable } from '../../components';
 import { SegmentedBar } from './charts/SegmentedBar';
 
 /** An emblem without an axis or figures, so that it cannot be mistaken for the user's data. */
@@ -29,8 +29,10 @@ const FEATURES: { art: Category; title: string; detail: string }[] = [
   },
 ];
 
+type Props = { onUpgrade(): void };
+
 /** What a free user sees in place of Stats. */
-export const StatsOffer = () => (
+export const StatsOffer = ({ onUpgrade }: Props) => (
   <>
     <Card className="mt-gutter gap-2">
       <View className="flex-row items-center gap-1">
@@ -53,7 +55,12 @@ export const StatsOffer = () => (
     </Card>
     <Section title="What Stats shows">
       {FEATURES.map(({ art, title, detail }) => (
-        <View key={title} accessible className="flex-row items-center gap-3 pb-2">
+        <Touchable
+          key={title}
+          aria-label={`${title}. ${detail} Needs Premium.`}
+          className="flex-row items-center gap-3 pb-2"
+          onPress={() => onUpgrade()}
+        >
           <LineArt category={art} size={48} />
           <View className="flex-1">
             <Text size="action">{title}</Text>
@@ -61,7 +68,8 @@ export const StatsOffer = () => (
               {detail}
             </Text>
           </View>
-        </View>
+          <Icon name="locked" color="sage" size={18} />
+        </Touchable>
       ))}
     </Section>
   </>
