@@ -18,3 +18,10 @@ textarea {
 :root .font-display {
   font-family: VT323_400Regular, sans-serif;
 }
+
+/* Text lays out as it does on a phone: it shrinks only when told to, and never outgrows its parent. */
+:where(.font-display) {
+  flex-shrink: 0;
+  min-width: 0;
+  max-width: 100%;
+}

@@ -23,7 +23,7 @@ export const BladeCard = ({ blade }: Props) => {
   const needsChange = isLoaded && wear === 'due';
   const title = formatItemName(isLoaded ? razor : item);
   const subtitle = isLoaded ? formatItemName(item) : `Was in ${formatItemName(razor)}`;
-  const status = describeUsesLeft(blade);
+  const status = wear === 'due' && !isLoaded ? 'Worn' : describeUsesLeft(blade);
 
   return (
     <Card flush outline={needsChange ? 'coral' : 'rule'}>

@@ -25,7 +25,7 @@ export const BladeFigure = ({ blade, status, detail }: Props) => {
           <Text size="name" numberOfLines={3}>
             {formatItemName(blade.item)}
           </Text>
-          <Text tone="sage" size="small">
+          <Text tone="sage" size="small" numberOfLines={2}>
             {detail}
           </Text>
         </View>

@@ -3,10 +3,10 @@ import { Text } from '../text/Text';
 import { Touchable } from '../touchable/Touchable';
 
 const VARIANTS = {
-  primary: { className: 'border-mint bg-mint', tone: 'ground' },
-  outline: { className: 'border-mint', tone: 'mint' },
-  danger: { className: 'border-coral', tone: 'coral' },
-  plain: { className: 'border-transparent', tone: 'mint' },
+  primary: { className: 'border-mint bg-mint px-1', tone: 'ground' },
+  outline: { className: 'border-mint px-3', tone: 'mint' },
+  danger: { className: 'border-coral px-3', tone: 'coral' },
+  plain: { className: 'border-transparent px-3', tone: 'mint' },
 } as const;
 
 export type ButtonProps = {
@@ -34,7 +34,7 @@ export const Button = ({
     <Touchable
       aria-label={accessibilityLabel}
       disabled={disabled}
-      className={`max-w-full flex-row items-center justify-center gap-1 border-2 px-3 py-2.5 ${variantClassName} ${className}`}
+      className={`max-w-full flex-row items-center justify-center gap-1 border-2 py-2.5 ${variantClassName} ${className}`}
       onPress={() => onPress()}
     >
       {icon && <Icon name={icon} color={tone} size={18} />}

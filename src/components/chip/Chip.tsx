@@ -17,17 +17,22 @@ export const Chip = ({
   role = 'button',
   selected = false,
   uppercase,
-  className = 'px-3',
+  className = 'max-w-64 px-3',
   onPress,
 }: Props) => (
   <Touchable
     role={role}
     aria-label={accessibilityLabel}
     aria-checked={role === 'button' ? undefined : selected}
-    className={`max-w-64 items-center justify-center border-2 ${selected ? 'border-mint bg-mint' : 'border-edge'} ${className}`}
+    className={`items-center justify-center border-2 ${selected ? 'border-mint bg-mint' : 'border-edge'} ${className}`}
     onPress={() => onPress()}
   >
-    <Text tone={selected ? 'ground' : 'mint'} uppercase={uppercase} numberOfLines={1}>
+    <Text
+      tone={selected ? 'ground' : 'mint'}
+      uppercase={uppercase}
+      numberOfLines={1}
+      ellipsizeMode="middle"
+    >
       {label}
     </Text>
   </Touchable>

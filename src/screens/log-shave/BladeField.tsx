@@ -64,6 +64,9 @@ export const BladeField = ({
       {(bladeOptions) => {
         const { options, laterShaveCount } = bladeOptions;
         const selected = getSelectedOption(bladeOptions, blade);
+        // A repeated shave whose blade is already in the razor has no need of one from elsewhere.
+        const hidesMoves = blade.isUnconfirmed && selected.id === 'same';
+        const chips = options.filter(({ choice }) => !(hidesMoves && choice.kind === 'move'));
         return (
           <Card outline={isDueBeforeShave(selected) ? 'coral' : 'rule'} className="mt-2 gap-2">
             <BladePreview
@@ -72,9 +75,10 @@ export const BladeField = ({
               razor={razor}
             />
             <View className="flex-row flex-wrap gap-2">
-              {options.map((option) => (
+              {chips.map((option) => (
                 <Chip
                   key={option.id}
+                  className="max-w-full px-3"
                   role="radio"
                   label={option.label}
                   uppercase={option.choice.kind !== 'move'}

@@ -30,7 +30,7 @@ export const BladePreview = ({ option, held, razor }: Props) => {
         <View className="flex-1 gap-1">
           <View className="flex-row flex-wrap items-center justify-between gap-x-2">
             <Text
-              size="name"
+              size="action"
               tone={item ? 'foam' : 'sage'}
               numberOfLines={2}
               className="min-w-28 flex-1"

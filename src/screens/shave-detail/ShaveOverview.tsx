@@ -1,6 +1,6 @@
-import { View } from 'react-native';
 import {
   Button,
+  Card,
   ItemRow,
   Label,
   PhotoPreview,
@@ -48,7 +48,7 @@ export const ShaveOverview = ({ shave }: Props) => {
         },
       ]}
     >
-      <View className="items-start gap-1 pt-gutter">
+      <Card className="mt-3 items-start gap-1">
         <Text role="heading" size="figure">
           {formatDate(shave.localDay, 'EEE, MMM d, yyyy')}
         </Text>
@@ -60,7 +60,7 @@ export const ShaveOverview = ({ shave }: Props) => {
           )}
         </Text>
         {rating === null ? <Label>Not rated</Label> : <Stars rating={rating} size={28} />}
-      </View>
+      </Card>
       {photoKey !== null && (
         <Section
           title="Photo"
