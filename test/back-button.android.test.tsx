@@ -74,3 +74,10 @@ describe.each([
     expect(await findNotes()).toHaveDisplayValue('Smooth');
   });
 });
+
+test('Back on another tab returns to Home', async () => {
+  await renderApp();
+  await tapControl('tab', 'Den');
+  await pressAndroidBack();
+  expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
+});

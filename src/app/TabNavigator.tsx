@@ -1,6 +1,10 @@
 import { createNavigatorFactory, TabRouter, useNavigationBuilder } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Screen, ScreenContainer } from 'react-native-screens';
+
+const INACTIVE = 0;
+const ACTIVE = 2;
 
 type Props = { children: ReactNode };
 
@@ -12,11 +16,23 @@ const TabNavigator = ({ children }: Props) => {
 
   return (
     <NavigationContent>
-      {state.routes.map(({ key }, index) => (
-        <View key={key} collapsable={false} className={index === state.index ? 'flex-1' : 'hidden'}>
-          {visitedIndexes.includes(index) && descriptors[key]?.render()}
-        </View>
-      ))}
+      {/* Not `display: none`, under which iOS destroys a tab's native views and scroll positions. */}
+      <ScreenContainer enabled hasTwoStates style={{ flex: 1 }}>
+        {state.routes.map(
+          ({ key }, index) =>
+            visitedIndexes.includes(index) && (
+              <Screen
+                key={key}
+                enabled
+                activityState={index === state.index ? ACTIVE : INACTIVE}
+                aria-hidden={index !== state.index}
+                style={StyleSheet.absoluteFill}
+              >
+                {descriptors[key]?.render()}
+              </Screen>
+            ),
+        )}
+      </ScreenContainer>
     </NavigationContent>
   );
 };

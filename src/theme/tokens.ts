@@ -26,4 +26,6 @@ export const FONT_SIZES = {
 
 export type FontSize = keyof typeof FONT_SIZES;
 
+export const MAX_FONT_SCALE = 2;
+
 export const SIZES = { outline: 2, gutter: 16, target: 44, control: 48, content: 640 } as const;

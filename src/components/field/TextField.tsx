@@ -35,6 +35,8 @@ export const TextField = ({ label, hint, error, characterLimit = Infinity, ...pr
         <Input
           aria-label={label}
           autoCorrect={Boolean(props.multiline)}
+          // iOS scrolls a multiline field above the keyboard only if it cannot scroll itself.
+          scrollEnabled={false}
           textAlignVertical={props.multiline ? 'top' : 'center'}
           className={props.multiline ? 'min-h-24 py-2.5' : 'min-h-target py-0'}
           onFocus={() => setIsFocused(true)}

@@ -43,11 +43,11 @@ export const MonthCalendar = ({
   return (
     // Seven 44 px targets need part of the gutters on a 320 px screen.
     <View className="-mx-3">
-      <View className="flex-row items-center">
+      <View aria-live="polite" className="flex-row items-center">
         <IconButton icon="previous" label="Previous month" onPress={() => shiftMonth(-1)} />
         <Text
           role="heading"
-          aria-live="polite"
+
           size="name"
           uppercase
           className="flex-1 text-center"
@@ -81,7 +81,8 @@ export const MonthCalendar = ({
                 onPress={() => onDayPress(day)}
               />
             ) : (
-              <View key={day} className="flex-1 p-0.5" />
+              // Yoga, unlike CSS, grows a cell from its minimum width, so a blank needs a day's.
+              <View key={day} className="min-w-target flex-1 p-0.5" />
             ),
           )}
         </View>

@@ -16,9 +16,9 @@ type Props = { value: number | null; onChange(rating: number | null): void };
 export const RatingInput = ({ value, onChange }: Props) => (
   <View>
     <View className="flex-row flex-wrap items-center justify-between">
-      <View>
+      <View aria-live="polite">
         <Label>Rating</Label>
-        <Text aria-live="polite" tone={value === null ? 'sage' : 'foam'} size="small">
+        <Text tone={value === null ? 'sage' : 'foam'} size="small">
           {value === null ? 'Not rated' : `${value} of ${MAX_RATING}`}
         </Text>
       </View>

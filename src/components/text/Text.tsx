@@ -1,5 +1,5 @@
-import { Text as NativeText, type TextProps, type TextStyle } from 'react-native';
-import type { FontSize } from '../../theme/tokens';
+import { PixelRatio, Text as NativeText, type TextProps } from 'react-native';
+import { MAX_FONT_SCALE, type FontSize } from '../../theme/tokens';
 
 const TONE_CLASSES = {
   foam: 'text-foam',
@@ -20,8 +20,9 @@ const SIZE_CLASSES: Record<FontSize, string> = {
   hero: 'text-hero',
 };
 
-/** VT323 would squeeze "fi" and "fl" into one character cell. */
-export const NO_LIGATURES: TextStyle = { fontVariant: ['no-common-ligatures'] };
+/** Larger text gets more lines, so that it is cut off no earlier than normal text. */
+const scaleLineCount = (lineCount?: number) =>
+  lineCount && Math.ceil(lineCount * Math.min(PixelRatio.getFontScale(), MAX_FONT_SCALE));
 
 export type TextTone = keyof typeof TONE_CLASSES;
 
@@ -32,13 +33,13 @@ export const Text = ({
   size = 'body',
   uppercase,
   className = '',
-  style,
+  numberOfLines,
   ...props
 }: Props) => (
   <NativeText
-    maxFontSizeMultiplier={2}
+    maxFontSizeMultiplier={MAX_FONT_SCALE}
     className={`font-display ${TONE_CLASSES[tone]} ${SIZE_CLASSES[size]} ${uppercase ? 'uppercase' : ''} ${className}`}
-    style={[NO_LIGATURES, style]}
+    numberOfLines={props.adjustsFontSizeToFit ? numberOfLines : scaleLineCount(numberOfLines)}
     {...props}
   />
 );

@@ -22,14 +22,15 @@ export const TreeRow = ({ label, value, valueTone = 'mint', isLast, onPress }: P
         <View className={`absolute top-0 w-outline bg-sage ${isLast ? 'h-1/2' : 'h-full'}`} />
         <View className="h-outline bg-sage" />
       </View>
-      <Text className="flex-1 py-3">{label}</Text>
-      {value === undefined ? (
-        <Icon name="next" size={18} />
-      ) : (
-        <Text tone={valueTone} uppercase className="max-w-[55%] text-right">
-          [{value}]
-        </Text>
-      )}
+      <View className="flex-1 flex-row flex-wrap justify-between gap-x-2 py-3">
+        <Text>{label}</Text>
+        {value !== undefined && (
+          <Text tone={valueTone} uppercase>
+            [{value}]
+          </Text>
+        )}
+      </View>
+      {value === undefined && <Icon name="next" size={18} />}
     </>
   );
 

@@ -2,7 +2,6 @@ import { and, desc, eq, inArray, isNull, or, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
 import { MATCHABLE } from '../../domain/categories';
 import { RefusalError } from '../../domain/errors';
-import { isIn } from '../bulk-sql';
 import type { QueryContext, Transaction } from '../context';
 import { createRecord, deleteRecord } from '../records';
 import { items, matchPairs } from '../schema';

@@ -27,7 +27,7 @@ export const BladePreview = ({ option, held, razor }: Props) => {
     <>
       <View className="flex-row items-center gap-3">
         <LineArt category="blade" format={razor?.format} size={44} color={tone} />
-        <View className="flex-1 gap-1">
+        <View aria-live="polite" className="flex-1 gap-1">
           <View className="flex-row flex-wrap items-center justify-between gap-x-2">
             <Text
               size="action"
@@ -38,7 +38,7 @@ export const BladePreview = ({ option, held, razor }: Props) => {
               {item?.name ?? 'No blade'}
             </Text>
             {count && (
-              <Text aria-live="polite" tone={tone} uppercase>
+              <Text tone={tone} uppercase>
                 {count.remindersOff
                   ? `Use ${count.useNumber}`
                   : `Use ${count.useNumber} of ${count.threshold}`}

@@ -63,9 +63,11 @@ export const RollForm = ({ slots }: Props) => {
         roll && { label: 'Accept', variant: 'primary', onPress: () => acceptRoll(roll) },
       ]}
     >
-      <Text aria-live="polite" tone={roll && !roll.isRepeat ? 'mint' : 'sage'} className="py-3">
-        {describeRoll(roll)}
-      </Text>
+      <View aria-live="polite">
+        <Text tone={roll && !roll.isRepeat ? 'mint' : 'sage'} className="py-3">
+          {describeRoll(roll)}
+        </Text>
+      </View>
       <View className="gap-1">
         {SLOT_ORDER.filter(
           (slot) => slots.includes(slot) || getRolledItem(slot) || locks[slot],
