@@ -69,6 +69,17 @@ describe.each(BACKEND_HOSTS)('with %s', (_name, startHost) => {
     expect(await readPhoto(otherPhone, shave)).toBe(shave.photo);
   });
 
+  test('a download that a full disk cut short is repeated', async () => {
+    const { writePhoto } = otherPhone.photoFiles;
+    jest.spyOn(otherPhone.photoFiles, 'writePhoto').mockImplementationOnce(async (key, bytes) => {
+      await writePhoto(key, bytes.slice(0, 10));
+      throw new Error('No space left on device');
+    });
+    await expect(syncInOrder(phone, otherPhone)).rejects.toThrow('No space left');
+    await otherPhone.sync();
+    expect(await readPhoto(otherPhone, shave)).toBe(shave.photo);
+  });
+
   test('a damaged file is reported and does not block the rest', async () => {
     await logWithPhoto(phone, new Uint8Array([1, 2, 3]));
     await syncInOrder(phone, otherPhone);

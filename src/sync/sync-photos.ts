@@ -20,10 +20,24 @@ const uploadPhoto = async (context: SyncContext, key: string): Promise<PhotoStat
   }
 };
 
+const savePhoto = async (
+  { photoFiles }: SyncContext,
+  key: string,
+  bytes: Uint8Array<ArrayBuffer>,
+) => {
+  try {
+    await photoFiles.writePhoto(key, bytes);
+  } catch (error) {
+    // A full disk can leave part of the file, which the next sync would take for the whole photo.
+    if ((await photoFiles.getPhotoUri(key)) !== null) await photoFiles.deletePhoto(key);
+    throw error;
+  }
+};
+
 const downloadPhoto = async (context: SyncContext, key: string): Promise<PhotoState> => {
   try {
     const bytes = await callBackend(context, (backend, token) => backend.downloadPhoto(token, key));
-    await context.photoFiles.writePhoto(key, bytes);
+    await savePhoto(context, key, bytes);
     context.onPhotoDownloaded();
     return 'synced';
   } catch (error) {

@@ -41,7 +41,7 @@ export const useSyncStatus = (account: Account) => {
     if (refusedCount > 0) return [`Refused (${formatNumber(refusedCount)})`, 'coral'];
     if (sync.failure === 'unavailable') return ['Offline', 'amber'];
     if (sync.failure || error) return ['Failed', 'coral'];
-    return [lastSynced ? `Up to date (${lastSynced})` : 'Syncing', 'mint'];
+    return [lastSynced ? `Up to date ${lastSynced}` : 'Syncing', 'mint'];
   };
 
   const [label, tone] = describeStatus();
