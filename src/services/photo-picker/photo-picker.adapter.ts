@@ -1,5 +1,6 @@
 import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
+import { RefusalError } from '../../domain/errors';
 import { MAX_PHOTO_EDGE, type PhotoPicker, type PickResult } from './photo-picker';
 
 const JPEG_QUALITY = 0.85;
@@ -16,7 +17,9 @@ const fitToMaxEdge = ({ width, height }: ImageRef) => {
 const encodeAsJpeg = async (sourceUri: string) => {
   const context = ImageManipulator.manipulate(sourceUri);
   // Loading applies the EXIF orientation, so this image has the upright size.
-  const original = await context.renderAsync();
+  const original = await context.renderAsync().catch(() => {
+    throw new RefusalError('That picture could not be read. Try another one.');
+  });
   const resized = await context.resize(fitToMaxEdge(original)).renderAsync();
   const { uri } = await resized.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
   // A decoded camera photo holds 50 MB or more, too much to leave to the garbage collector.

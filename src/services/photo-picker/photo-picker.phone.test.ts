@@ -1,4 +1,5 @@
 import { DENIED, nativeModules } from '../../../test/support/native-modules';
+import { RefusalError } from '../../domain/errors';
 import { expoPhotoPicker } from './photo-picker.adapter';
 
 const { ExponentImagePicker: picker, ExpoImageManipulator: manipulator } = nativeModules;
@@ -44,6 +45,12 @@ test.each([
   const { context } = mockImage(sourceWidth, sourceHeight);
   await pickFromLibrary();
   expect(context.resize).toHaveBeenCalledWith({ width, height });
+});
+
+test('a picture that cannot be decoded is refused', async () => {
+  const { context } = mockImage();
+  context.renderAsync = () => Promise.reject(new Error('Could not load the image'));
+  await expect(pickFromLibrary()).rejects.toThrow(RefusalError);
 });
 
 test.each(['camera', 'library'])('leaving the %s is a cancellation', async (source) => {
