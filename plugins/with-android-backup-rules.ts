@@ -8,23 +8,26 @@ import {
 } from 'expo/config-plugins';
 
 // Android backs up only what is included. That leaves out the secure store, whose key never leaves the phone.
-const INCLUDES = ['SQLite', 'mmkv', 'photos']
-  .map((directory) => `<include domain="file" path="${directory}"/>`)
-  .join('');
+const formatIncludes = (directories: string[]) =>
+  directories.map((directory) => `<include domain="file" path="${directory}"/>`).join('');
+
+// Android skips an app's whole cloud backup above 25 MB, so photos would cost the database its backup.
+const CLOUD_INCLUDES = formatIncludes(['SQLite', 'mmkv']);
+const TRANSFER_INCLUDES = CLOUD_INCLUDES + formatIncludes(['photos']);
 
 const RULE_FILES = [
   {
     // Android 11 and earlier.
     attribute: 'android:fullBackupContent',
     name: 'backup_rules',
-    xml: `<full-backup-content>${INCLUDES}</full-backup-content>`,
+    xml: `<full-backup-content>${CLOUD_INCLUDES}</full-backup-content>`,
   },
   {
     attribute: 'android:dataExtractionRules',
     name: 'data_extraction_rules',
     xml: `<data-extraction-rules>
-  <cloud-backup>${INCLUDES}</cloud-backup>
-  <device-transfer>${INCLUDES}</device-transfer>
+  <cloud-backup>${CLOUD_INCLUDES}</cloud-backup>
+  <device-transfer>${TRANSFER_INCLUDES}</device-transfer>
 </data-extraction-rules>`,
   },
 ];
