@@ -10,17 +10,22 @@ export type TableRow = { rowNumber: number; cells: string[] };
 type ParseOptions = { delimiter: string; maxRowCount: number };
 
 const CHARACTERS_PER_BATCH = 128 * 1024;
+/** No spreadsheet holds a longer cell, and reading one would block the screen. */
+const MAX_CELL_LENGTH = 50_000;
 
 /** Papa Parse treats a quote as text when a space precedes it, as in `a, "b, c"`. */
 export const trimQuotedCells = (text: string, delimiter: string) => {
   if (!text.includes(' "')) return text;
   const boundary = `[${delimiter}\n]`;
-  const quotedCell = `(^|${boundary}) *("[^"]*(?:""[^"]*)*") *(?=${boundary}|$)`;
+  const quotedCell = `(^|${boundary}) *("[^"]*(?:""[^"]*){0,${MAX_CELL_LENGTH}}") *(?=${boundary}|$)`;
   return text.replace(new RegExp(quotedCell, 'g'), '$1$2');
 };
 
 /** A problem that refuses the whole file, because it is not confined to the row where it shows. */
 const findFileProblem = ({ data, errors }: Papa.ParseStepResult<string[]>) => {
+  if (data.some((cell) => cell.length > MAX_CELL_LENGTH)) {
+    return `has a cell of more than ${formatNumber(MAX_CELL_LENGTH)} characters. Shorten it, or look there for a stray quotation mark (").`;
+  }
   if (data.some((cell) => cell.includes('\0'))) {
     return 'has a character that is not text. Save the file again as "CSV UTF-8".';
   }

@@ -49,6 +49,12 @@ test('refuses a file with NUL characters', async () => {
   );
 });
 
+test('refuses a cell of more than 50,000 characters', async () => {
+  await expect(readTestTable([HEADER, 'x'.repeat(50_001)])).rejects.toThrow(
+    'Row 2 has a cell of more than 50,000 characters',
+  );
+});
+
 test('refuses an empty file', async () => {
   await expect(readTestTable(' \n')).rejects.toThrow('This file is empty.');
 });
