@@ -29,7 +29,7 @@ export const ChooseStep = ({ failure, onChooseFile }: Props) => (
     )}
     <Section title="What you can bring">
       {FILE_DESCRIPTIONS.map(({ art, title, text }) => (
-        <Card key={title} className="flex-row items-center gap-3">
+        <Card key={title} className="flex-row items-center gap-3" onPress={onChooseFile}>
           <LineArt category={art} size={56} />
           <View className="flex-1">
             <Text size="name">{title}</Text>

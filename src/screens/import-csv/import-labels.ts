@@ -1,4 +1,4 @@
-import { CATEGORY_LABELS } from '../../domain/categories';
+import { getCategoryNoun } from '../../domain/categories';
 import type { FileKind } from '../../domain/csv/fields';
 import { needsInput, type ImportPreview } from '../../domain/csv/import-plan';
 import { FREE_ITEMS_PER_CATEGORY, FREE_SHAVES, type Capability } from '../../domain/tier';
@@ -22,9 +22,7 @@ export const getImportLabel = (kind: FileKind, preview: ImportPreview) => {
 const formatTotal = (capability: Capability) => {
   if (capability.name === 'addShaves') return [formatCount(capability.total, 'shave')];
   if (capability.name !== 'addItems') return [];
-  return [
-    `${formatNumber(capability.total)} ${CATEGORY_LABELS[capability.category].plural.toLowerCase()}`,
-  ];
+  return [`${formatNumber(capability.total)} ${getCategoryNoun(capability.category, 'plural')}`];
 };
 
 export const describeExceededLimits = (capabilities: Capability[]) =>
