@@ -10,7 +10,7 @@ export const describeShave = ({ items, bladeUseNumber }: ShaveSummary) => {
     .filter((item) => item !== lead)
     .map((item) =>
       item.slot === 'blade' && bladeUseNumber
-        ? `${formatItemName(item)} (${bladeUseNumber})`
+        ? `${formatItemName(item)}\u00a0(${bladeUseNumber})`
         : formatListedName(item),
     );
   return { category: lead?.category ?? 'razor', title, others };
