@@ -1,8 +1,11 @@
+import { once } from 'node:events';
 import { readFileSync } from 'node:fs';
+import { request } from 'node:http';
+import { MAX_PHOTO_BYTES, MAX_SYNC_BODY_BYTES } from '@third-pass/protocol';
+import { createThrowawayDatabase } from '../dev/server/databases';
 import { COLORS } from '../src/theme/tokens';
 import { buildShaveChange, buildSyncRequest } from '../test/support/sync-builders';
 import { createEmail, setUpTestServer, startTestServer } from '../test/support/test-server';
-import { createThrowawayDatabase } from '../dev/server/databases';
 
 const server = setUpTestServer({ OPERATOR_NAME: 'Soap & <Steel>', PHOTO_QUOTA_MB: '1500' });
 
@@ -25,6 +28,37 @@ describe('health', () => {
   });
 });
 
+describe('before any of its body is sent', () => {
+  const postHeaders = async (path, token, type, byteCount) => {
+    const call = request(`${server.url}${path}`, {
+      method: 'POST',
+      headers: {
+        authorization: `Bearer ${token}`,
+        'content-type': type,
+        'content-length': byteCount,
+      },
+    });
+    call.flushHeaders();
+    const [response] = await once(call, 'response');
+    call.destroy();
+    return response.statusCode;
+  };
+
+  test.each([
+    ['/sync', 'application/json', MAX_SYNC_BODY_BYTES + 1],
+    ['/media', 'image/jpeg', MAX_PHOTO_BYTES + 1],
+    ['/auth/session', 'application/json', 5_000],
+    ['/account/delete', 'application/x-www-form-urlencoded', 5_000],
+  ])('an oversized POST %s gets a 413', async (path, type, byteCount) => {
+    const { token } = await server.signIn();
+    expect(await postHeaders(path, token, type, byteCount)).toBe(413);
+  });
+
+  test('an upload without a session gets a 401', async () => {
+    expect(await postHeaders('/media', 'unknown', 'image/jpeg', MAX_PHOTO_BYTES)).toBe(401);
+  });
+});
+
 describe('the log', () => {
   test('of a sign-in has its routes and none of its values', async () => {
     const email = createEmail();
@@ -43,8 +77,8 @@ describe('the log', () => {
   test("of a failed query has its cause and none of the user's text", async () => {
     const { token } = await server.signIn();
     await server.runSql('alter table records add constraint always_fails check (false) not valid');
-    const request = buildSyncRequest([buildShaveChange({ notes: 'A private note' })]);
-    await expect(server.backend.exchangeChanges(token, request)).rejects.toMatchObject({
+    const body = buildSyncRequest([buildShaveChange({ notes: 'A private note' })]);
+    await expect(server.backend.exchangeChanges(token, body)).rejects.toMatchObject({
       reason: 'unavailable',
       message: 'The server failed. Try again later.',
     });

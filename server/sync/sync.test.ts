@@ -1,4 +1,4 @@
-import { MAX_CHANGES_PER_PAGE, MAX_SYNC_BODY_BYTES } from '@third-pass/protocol';
+import { MAX_CHANGES_PER_PAGE } from '@third-pass/protocol';
 import { buildShaveChange, buildSyncRequest } from '../../test/support/sync-builders';
 import { setUpTestServer } from '../../test/support/test-server';
 
@@ -82,19 +82,18 @@ test.each(['', 'text', '1:2', '-1:00000000-0000-0000-0000-000000000000'])(
 );
 
 test.each([
-  ['an empty body', 400, ''],
-  ['truncated JSON', 400, '{"changes": ['],
-  ['JSON of another shape', 400, '[]'],
-  ['deeply nested JSON', 400, `${'['.repeat(200_000)}${']'.repeat(200_000)}`],
-  ['a __proto__ key', 400, '{"__proto__": {"changes": []}}'],
-  ['too many changes', 400, JSON.stringify(buildSyncRequest(Array(MAX_CHANGES_PER_PAGE + 1)))],
-  ['too many bytes', 413, ' '.repeat(MAX_SYNC_BODY_BYTES + 1)],
-])('%s gets status %i and a message', async (_description, status, body) => {
+  ['an empty body', ''],
+  ['truncated JSON', '{"changes": ['],
+  ['JSON of another shape', '[]'],
+  ['deeply nested JSON', `${'['.repeat(200_000)}${']'.repeat(200_000)}`],
+  ['a __proto__ key', '{"__proto__": {"changes": []}}'],
+  ['too many changes', JSON.stringify(buildSyncRequest(Array(MAX_CHANGES_PER_PAGE + 1)))],
+])('%s gets a 400 with a message', async (_description, body) => {
   const response = await fetch(`${server.url}/sync`, {
     method: 'POST',
     headers: { authorization: `Bearer ${token}`, 'content-type': 'application/json' },
     body,
   });
-  expect(response.status).toBe(status);
+  expect(response.status).toBe(400);
   expect(await response.json()).toEqual({ message: expect.stringMatching(/^\w/) });
 });

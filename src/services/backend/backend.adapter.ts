@@ -1,6 +1,7 @@
 import {
   errorResponseSchema,
   feedSchema,
+  MAX_PHOTO_BYTES,
   mediaStatusSchema,
   sessionSchema,
   syncResponseSchema,
@@ -81,6 +82,9 @@ export const createHttpBackend = (serverUrl: string): Backend => {
     getMediaStatus: async (token) =>
       mediaStatusSchema.parse(await sendRequest('GET', '/media', { token }).then(readJson)),
     uploadPhoto: async (token, key, body) => {
+      // The server closes the connection with its 413, which mid-upload can read as a network failure.
+      if (body.length > MAX_PHOTO_BYTES)
+        throw new BackendError('refused', `Photo ${key} exceeds ${MAX_PHOTO_BYTES} bytes`);
       const call = { token, content: { type: 'image/jpeg', body }, timeoutMs: TRANSFER_TIMEOUT_MS };
       await sendRequest('POST', `/media?key=${key}`, call);
     },
