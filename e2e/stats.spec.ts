@@ -91,9 +91,13 @@ test.describe('a subscriber', () => {
     await expect(phone.getText('Slant')).toBeVisible();
   });
 
-  test('sees blade life and pairings', async ({ phone }) => {
+  test('sees the average life of a blade', async ({ phone }) => {
     await phone.tapTab('Blades');
     await expectRow(phone, 'Astra, 3 uses, 3 blades • longest 3');
+  });
+
+  test('sees the pairings with enough rated shaves', async ({ phone }) => {
+    await phone.tapTab('Pairings');
     await expectRow(phone, 'Slant, with Astra, average rating 4.0, 9 rated shaves');
   });
 

@@ -35,6 +35,10 @@ export const SCENES = {
     await openSampleView(phone, 'Blades');
     await expect(phone.getByRole('heading', 'Average life per blade')).toBeVisible();
   },
+  'stats-pairings': async (phone) => {
+    await openSampleView(phone, 'Pairings');
+    await expect(phone.getByRole('heading', 'Best razor and blade pairings')).toBeVisible();
+  },
   'stats-blade-sheet': async (phone) => {
     await openSampleView(phone, 'Blades');
     await phone.tapButton('Other blades');

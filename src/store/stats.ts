@@ -1,4 +1,10 @@
-import { getBladeStats, getGearStats, getLastShaveDay, getOverviewStats } from '../db/stats';
+import {
+  getBladeStats,
+  getGearStats,
+  getLastShaveDay,
+  getOverviewStats,
+  getPairingStats,
+} from '../db/stats';
 import { api, defineQuery } from './api';
 
 export const statsEndpoints = api.injectEndpoints({
@@ -7,5 +13,6 @@ export const statsEndpoints = api.injectEndpoints({
     getOverviewStats: build.query(defineQuery(getOverviewStats)),
     getGearStats: build.query(defineQuery(getGearStats)),
     getBladeStats: build.query(defineQuery(getBladeStats)),
+    getPairingStats: build.query(defineQuery(getPairingStats)),
   }),
 }).endpoints;

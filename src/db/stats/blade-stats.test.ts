@@ -3,7 +3,7 @@ import { buildBladeRun } from '../../../test/support/stats-log';
 import { DAY, START_INSTANT } from '../../../test/support/test-clock';
 import { createTestCore } from '../../../test/support/test-core';
 import { getAverageRating } from '../../domain/stats/ratings';
-import { getBladeStats } from '.';
+import { getBladeStats, getPairingStats } from '.';
 
 let core, slant, tech, astra, feather;
 
@@ -15,8 +15,13 @@ beforeEach(async () => {
   feather = await core.seedItem('blade', 'Feather');
 });
 
-const getStats = (fields) =>
-  core.runQuery(getBladeStats, { period: 'allTime', area: null, today: '2027-01-08', ...fields });
+const getStats = async (fields) => {
+  const filter = { period: 'allTime', area: null, today: '2027-01-08', ...fields };
+  return {
+    ...(await core.runQuery(getBladeStats, filter)),
+    ...(await core.runQuery(getPairingStats, filter)),
+  };
+};
 
 /** Returns the load. */
 const seedRun = async (usedItems, daysAgo, ratings, fields) => {

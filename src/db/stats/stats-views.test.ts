@@ -1,5 +1,5 @@
 import { createTestCore } from '../../../test/support/test-core';
-import { getBladeStats, getGearStats, getOverviewStats } from './stats-views';
+import { getBladeStats, getGearStats, getOverviewStats, getPairingStats } from './stats-views';
 
 const filter = { period: 'allTime', area: null, today: '2027-01-08' };
 
@@ -7,6 +7,7 @@ test.each([
   ['getOverviewStats', getOverviewStats, { filter, scope: 'hardware' }],
   ['getGearStats', getGearStats, { filter, scope: 'hardware' }],
   ['getBladeStats', getBladeStats, filter],
+  ['getPairingStats', getPairingStats, filter],
 ])('%s refuses the free tier', async (_name, query, input) => {
   const core = await createTestCore({ tier: 'free' });
   await expect(core.runQuery(query, input)).rejects.toMatchObject({

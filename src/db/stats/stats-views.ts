@@ -43,6 +43,10 @@ export const getBladeStats = async ({ db, getTier }: QueryContext, filter: Stats
   return {
     curves: await listBladeCurves(db, filter),
     lives: await listBladeLives(db, filter),
-    pairings: await listPairings(db, filter),
   };
+};
+
+export const getPairingStats = async ({ db, getTier }: QueryContext, filter: StatsFilter) => {
+  assertAllowed(getTier(), { name: 'stats' });
+  return { pairings: await listPairings(db, filter) };
 };

@@ -6,8 +6,9 @@ import { BLADE_LIFE, PAIRINGS } from '../stats/rankings/blade-rankings';
 import { ITEM_RANKINGS } from '../stats/rankings/item-rankings';
 import { StatsOffer } from '../stats/StatsOffer';
 import { useStatsAccess } from '../stats/useStatsAccess';
-import { FullBladeRanking } from './FullBladeRanking';
 import { FullItemRanking } from './FullItemRanking';
+import { FullLifeRanking } from './FullLifeRanking';
+import { FullPairingRanking } from './FullPairingRanking';
 
 const RANKINGS = { ...ITEM_RANKINGS, bladeLife: BLADE_LIFE, pairings: PAIRINGS };
 
@@ -36,7 +37,9 @@ export const StatsRanking = ({ route: { params: request } }: Props) => {
           getAreaLabel(area),
         )}
       </Label>
-      {isItemRanking ? <FullItemRanking {...request} /> : <FullBladeRanking {...request} />}
+      {isItemRanking && <FullItemRanking {...request} />}
+      {request.name === 'bladeLife' && <FullLifeRanking filter={request.filter} />}
+      {request.name === 'pairings' && <FullPairingRanking filter={request.filter} />}
     </Screen>
   );
 };

@@ -2,7 +2,7 @@ import { QueryBoundary, Section } from '../../components';
 import type { StatsFilter } from '../../domain/stats/filter';
 import { useQuery } from '../../hooks';
 import { statsEndpoints } from '../../store/stats';
-import { BLADE_LIFE, PAIRINGS } from './rankings/blade-rankings';
+import { BLADE_LIFE } from './rankings/blade-rankings';
 import { RankingPreview } from './rankings/RankingPreview';
 import { RatingByUse } from './RatingByUse';
 
@@ -12,7 +12,7 @@ export const BladesTab = ({ filter, bladeId, onBladeChange }: Props) => {
   const query = useQuery(statsEndpoints.getBladeStats, filter);
   return (
     <QueryBoundary query={query}>
-      {({ curves, lives, pairings }) => (
+      {({ curves, lives }) => (
         <>
           <RatingByUse curves={curves} bladeId={bladeId} onBladeChange={onBladeChange} />
           <Section title="Average life per blade">
@@ -20,13 +20,6 @@ export const BladesTab = ({ filter, bladeId, onBladeChange }: Props) => {
               ranking={BLADE_LIFE}
               entries={lives}
               request={{ name: 'bladeLife', filter }}
-            />
-          </Section>
-          <Section title="Best razor and blade pairings">
-            <RankingPreview
-              ranking={PAIRINGS}
-              entries={pairings}
-              request={{ name: 'pairings', filter }}
             />
           </Section>
         </>

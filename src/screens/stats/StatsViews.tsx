@@ -6,6 +6,7 @@ import { BladesTab } from './BladesTab';
 import { FilterBar, type FilterChoice } from './FilterBar';
 import { GearTab } from './GearTab';
 import { OverviewTab } from './OverviewTab';
+import { PairingsTab } from './PairingsTab';
 import { ViewTabs, type ViewName } from './ViewTabs';
 
 type Props = { lastShaveDay: LocalDay };
@@ -39,6 +40,7 @@ export const StatsViews = ({ lastShaveDay }: Props) => {
       {view === 'Blades' && (
         <BladesTab filter={filter} bladeId={bladeId} onBladeChange={setBladeId} />
       )}
+      {view === 'Pairings' && <PairingsTab filter={filter} />}
     </>
   );
 };

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { Text, Touchable } from '../../components';
 
-const VIEW_NAMES = ['Overview', 'Gear', 'Blades'] as const;
+const VIEW_NAMES = ['Overview', 'Gear', 'Blades', 'Pairings'] as const;
 
 export type ViewName = (typeof VIEW_NAMES)[number];
 
@@ -15,7 +15,7 @@ export const ViewTabs = ({ value, onChange }: Props) => (
         role="tab"
         aria-label={name}
         aria-selected={name === value}
-        className={`min-w-[33%] grow items-center justify-center ${name === value ? 'border-b-4 border-mint' : 'border-b-2 border-rule pb-outline'}`}
+        className={`min-w-[24%] grow px-1 items-center justify-center ${name === value ? 'border-b-4 border-mint' : 'border-b-2 border-rule pb-outline'}`}
         onPress={() => onChange(name)}
       >
         <Text tone={name === value ? 'mint' : 'sage'} uppercase>

@@ -6,24 +6,34 @@ import { formatNumber } from '../../../utils/format';
 import type { Ranking } from './ranking';
 import { RankingRow } from './RankingRow';
 
-const PREVIEW_ROW_COUNT = 4;
+const DEFAULT_ROW_COUNT = 4;
 
-type Props<Entry> = { ranking: Ranking<Entry>; entries: Entry[]; request: RankingRequest };
+type Props<Entry> = {
+  ranking: Ranking<Entry>;
+  entries: Entry[];
+  request: RankingRequest;
+  rowCount?: number;
+};
 
 /** The top of a ranking, and a button that opens all of it. */
-export const RankingPreview = <Entry,>({ ranking, entries, request }: Props<Entry>) => {
+export const RankingPreview = <Entry,>({
+  ranking,
+  entries,
+  request,
+  rowCount = DEFAULT_ROW_COUNT,
+}: Props<Entry>) => {
   const navigation = useAppNavigation();
   const [first] = entries;
   if (!first) return <Text tone="sage">{ranking.emptyMessage}</Text>;
   return (
     <View className="-mt-1.5">
-      {entries.slice(0, PREVIEW_ROW_COUNT).map((entry, index) => (
+      {entries.slice(0, rowCount).map((entry, index) => (
         <RankingRow
           key={index}
           {...ranking.describeEntry(entry, { first, today: request.filter.today })}
         />
       ))}
-      {entries.length > PREVIEW_ROW_COUNT && (
+      {entries.length > rowCount && (
         <TextButton
           label={`All ${formatNumber(entries.length)}`}
           accessibilityLabel={`${ranking.title}: all ${formatNumber(entries.length)}`}
