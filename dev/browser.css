@@ -25,3 +25,9 @@ textarea {
   min-width: 0;
   max-width: 100%;
 }
+
+/* A covered screen keeps its layout and its scroll position, as it does on a phone. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

@@ -41,7 +41,7 @@ import { buildShaveInput, createTestDen } from './support/test-den';
 const createFailingDriver = () => {
   const driver = openBetterSqliteDriver();
   const fault = { writesLeft: Infinity };
-  const failOnCue = (execute) => async (statement, parameters?) => {
+  const injectWriteFault = (execute) => async (statement, parameters?) => {
     if (statement === 'commit' || isWriteStatement(statement)) fault.writesLeft -= 1;
     if (fault.writesLeft >= 0) return execute(statement, parameters);
     fault.writesLeft = Infinity;
@@ -51,8 +51,8 @@ const createFailingDriver = () => {
     fault,
     driver: {
       ...driver,
-      executeScript: failOnCue(driver.executeScript),
-      executeStatement: failOnCue(driver.executeStatement),
+      executeScript: injectWriteFault(driver.executeScript),
+      executeStatement: injectWriteFault(driver.executeStatement),
     },
   };
 };

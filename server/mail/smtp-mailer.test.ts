@@ -9,7 +9,7 @@ beforeEach(async () => {
 });
 afterEach(() => smtp.close());
 
-test('a relay on this machine gets the mail without TLS', async () => {
+test('a relay on localhost gets the mail without TLS', async () => {
   await createSmtpMailer(smtp.url, 'codes@example.com').sendMail(MAIL);
   expect(smtp.messages).toMatchObject([{ recipient: MAIL.to, body: MAIL.text }]);
 });

@@ -2,7 +2,7 @@ import { getHomeBlades, listEmptyRazors } from './blades/blade-queries';
 import type { QueryContext } from './context';
 import { countItemsByCategory } from './items/item-lists';
 import { getTopShave } from './shaves/repeat-shave';
-import { findLatestShave } from './shaves/shave-queries';
+import { countShavesUpToLimit } from './shaves/shave-checks';
 
 /** What a user who has not logged a shave yet has already set up. */
 const getFirstSteps = async (context: QueryContext) => ({
@@ -11,12 +11,12 @@ const getFirstSteps = async (context: QueryContext) => ({
 });
 
 export const getHome = async (context: QueryContext) => {
-  const topShave = await getTopShave(context);
-  const hasShaved = topShave !== null || (await findLatestShave(context)) !== null;
+  const shaveCount = await countShavesUpToLimit(context);
   return {
+    shaveCount,
     blades: await getHomeBlades(context),
-    topShave,
-    firstSteps: hasShaved ? null : await getFirstSteps(context),
+    topShave: await getTopShave(context),
+    firstSteps: shaveCount > 0 ? null : await getFirstSteps(context),
   };
 };
 

@@ -46,7 +46,7 @@ describe.each(BACKEND_HOSTS)('with %s', (_name, startHost) => {
   const readRazorNames = () =>
     Promise.all([phone, otherPhone].map(async (den) => (await den.readRecord('item', razor)).name));
 
-  test('case 31: two offline phones each log with A(2), and both get uses 3 and 4', async () => {
+  test('two offline phones each log with A(2), and both get uses 3 and 4', async () => {
     await phone.loadBlade(razor, phone.bladeA, 2);
     await syncInOrder(phone, otherPhone);
     otherPhone.clock.advanceBy(HOUR);

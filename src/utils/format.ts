@@ -30,3 +30,8 @@ export const formatRelativeDay = (day: string, today: string) =>
 /** Joins the parts that are present with a bullet. */
 export const joinDetails = (...parts: (string | false | null | undefined)[]) =>
   parts.filter(Boolean).join(' • ');
+
+export const roundToTenth = (value: number) => Math.round(value * 10) / 10;
+
+/** One decimal place. `toFixed` alone rounds 4.35 down, since its binary value is slightly less. */
+export const formatAverage = (average: number) => roundToTenth(average).toFixed(1);

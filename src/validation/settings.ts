@@ -1,4 +1,4 @@
-import { preferencesSchema } from '@third-pass/protocol';
+import { CATEGORIES, preferencesSchema } from '@third-pass/protocol';
 import { z } from 'zod';
 import { DEFAULT_BLADE_THRESHOLD } from '../domain/blades/wear';
 
@@ -11,6 +11,8 @@ export const settingsSchema = z
     }),
     /** The time of day (HH:mm) at which a reminder repeats, or null for no repeat. */
     repeatTime: z.iso.time({ precision: -1 }).nullable().default(null),
+    /** The slots that Randomize leaves out. */
+    skippedSlots: z.array(z.enum(CATEGORIES)).default([]),
     hasOnboarded: z.boolean().default(false),
     hasSeenNotificationPrompt: z.boolean().default(false),
   })

@@ -59,7 +59,9 @@ export const createTestDen = async (options?) => {
     if (!selected)
       throw new Error(`Option "${option}" is not among: ${offered.map(({ label }) => label)}`);
     const choice =
-      takesLaterShaves === undefined ? selected.choice : { ...selected.choice, takesLaterShaves };
+      takesLaterShaves === undefined || !('takesLaterShaves' in selected.choice)
+        ? selected.choice
+        : { ...selected.choice, takesLaterShaves };
     const time = at === null ? null : { performedAt: at, utcOffsetMinutes: 0 };
     const { result, revisions } = await performAction(
       action,

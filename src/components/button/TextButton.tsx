@@ -19,7 +19,7 @@ export const TextButton = ({
 }: TextButtonProps) => (
   <Touchable
     aria-label={accessibilityLabel}
-    className="shrink flex-row items-center justify-end"
+    className="max-w-full flex-row items-center justify-end"
     onPress={() => onPress()}
   >
     <Text tone="mint" uppercase numberOfLines={1} className="shrink">

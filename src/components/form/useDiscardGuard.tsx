@@ -1,7 +1,7 @@
 import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useAppNavigation } from '../../hooks';
-import { Dialog } from '../sheet/Dialog';
+import { DiscardDialog } from './DiscardDialog';
 
 /** Asks before a changed form is left by the Back button, a swipe or Android's back. */
 export const useDiscardGuard = (isChanged: boolean) => {
@@ -20,12 +20,7 @@ export const useDiscardGuard = (isChanged: boolean) => {
       isSavedRef.current = true;
     },
     discardDialog: blockedAction && (
-      <Dialog
-        title="Discard changes?"
-        message="What you entered here has not been saved."
-        cancelLabel="Keep editing"
-        confirmLabel="Discard"
-        destructive
+      <DiscardDialog
         onConfirm={() => navigation.dispatch(blockedAction)}
         onClose={() => setBlockedAction(null)}
       />

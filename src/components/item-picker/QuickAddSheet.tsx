@@ -9,6 +9,7 @@ import { hasField } from '../../domain/item-fields';
 import { useAction, useQuery, useServices } from '../../hooks';
 import { denEndpoints } from '../../store/den';
 import { quickAddFormSchema } from '../../validation/item-form';
+import { DiscardDialog } from '../form/DiscardDialog';
 import { FormatField } from '../form/FormatField';
 import { FormTextField } from '../form/FormTextField';
 import { showFieldErrors } from '../form/show-field-errors';
@@ -42,6 +43,8 @@ export const QuickAddSheet = ({
     },
   });
   const { field: formatField } = useController({ control: form.control, name: 'format' });
+  const { isDirty, errors } = form.formState;
+  const [isConfirmingClose, setIsConfirmingClose] = useState(false);
   const hasFormat = hasField(category, 'format');
 
   const addItem = form.handleSubmit(async ({ brand, name, format }) => {
@@ -56,7 +59,7 @@ export const QuickAddSheet = ({
     <Sheet
       title={`New ${getCategoryNoun(category)}`}
       actions={[{ label: 'Add to den', variant: 'primary', onPress: addItem }]}
-      onClose={onClose}
+      onClose={isDirty ? () => setIsConfirmingClose(true) : onClose}
     >
       <FormTextField
         control={form.control}
@@ -73,7 +76,7 @@ export const QuickAddSheet = ({
         autoCapitalize="words"
         characterLimit={MAX_NAME_LENGTH}
       />
-      {form.formState.errors.name && (
+      {errors.name && (
         <UnarchiveOffer item={{ id, category, ...form.getValues() }} onUnarchived={onAdded} />
       )}
       {hasFormat && (
@@ -82,6 +85,9 @@ export const QuickAddSheet = ({
           value={formatField.value}
           onChange={formatField.onChange}
         />
+      )}
+      {isConfirmingClose && (
+        <DiscardDialog onConfirm={onClose} onClose={() => setIsConfirmingClose(false)} />
       )}
     </Sheet>
   );

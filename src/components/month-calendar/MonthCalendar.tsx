@@ -1,10 +1,8 @@
-import { addMonths } from 'date-fns/addMonths';
 import { getDay } from 'date-fns/getDay';
 import { getWeeksInMonth } from 'date-fns/getWeeksInMonth';
-import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 import { View } from 'react-native';
-import { shiftDay, type LocalDay } from '../../domain/local-time';
+import { shiftDay, shiftMonth, toMonth, type LocalDay } from '../../domain/local-time';
 import { useToday } from '../../hooks';
 import { createRange } from '../../utils/collections';
 import { formatDate } from '../../utils/format';
@@ -37,14 +35,16 @@ export const MonthCalendar = ({
   const weeks = createRange(0, getWeeksInMonth(firstDate) - 1).map((week) =>
     WEEKDAYS.map((_, weekday) => shiftDay(gridStart, week * WEEKDAYS.length + weekday)),
   );
-  const shiftMonth = (step: number) =>
-    onMonthChange(lightFormat(addMonths(firstDate, step), 'yyyy-MM'));
 
   return (
     // Seven 44 px targets need part of the gutters on a 320 px screen.
     <View className="-mx-3">
       <View aria-live="polite" className="flex-row items-center">
-        <IconButton icon="previous" label="Previous month" onPress={() => shiftMonth(-1)} />
+        <IconButton
+          icon="previous"
+          label="Previous month"
+          onPress={() => onMonthChange(shiftMonth(month, -1))}
+        />
         <Text
           role="heading"
 
@@ -57,8 +57,8 @@ export const MonthCalendar = ({
         <IconButton
           icon="next"
           label="Next month"
-          disabled={`${month}-31` >= today}
-          onPress={() => shiftMonth(1)}
+          disabled={month >= toMonth(today)}
+          onPress={() => onMonthChange(shiftMonth(month, 1))}
         />
       </View>
       <View aria-hidden className="flex-row">

@@ -1,9 +1,8 @@
 import { useCallback, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Toast } from '../toast/Toast';
 import { useToastTimeout } from '../toast/useToastTimeout';
 import { HasOverlayContext, SetOverlayContext } from './overlay-context';
+import { OverlayToast } from './OverlayToast';
 
 type Props = { children: ReactNode };
 
@@ -12,7 +11,6 @@ type Props = { children: ReactNode };
  * it hides toasts, and it blocks the camera from opening while it closes.
  */
 export const OverlayHost = ({ children }: Props) => {
-  const insets = useSafeAreaInsets();
   const [overlays, setOverlays] = useState(new Map<string, ReactNode>());
   const hasOverlay = overlays.size > 0;
   useToastTimeout();
@@ -42,11 +40,7 @@ export const OverlayHost = ({ children }: Props) => {
             {content}
           </View>
         ))}
-        {hasOverlay && (
-          <View className="absolute inset-x-0" style={{ top: insets.top }}>
-            <Toast />
-          </View>
-        )}
+        {hasOverlay && <OverlayToast />}
       </HasOverlayContext>
     </SetOverlayContext>
   );

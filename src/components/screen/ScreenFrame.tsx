@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ButtonRow, type ButtonList } from '../button/ButtonRow';
 import { HasOverlayContext } from '../overlay/overlay-context';
 import { Toast } from '../toast/Toast';
+import { TapGuard } from './TapGuard';
 
 export type ScreenContentProps = {
   /** The bottom bar, which stays above the keyboard. The primary button is the screen's main action. */
@@ -35,26 +36,29 @@ export const ScreenFrame = ({ header, actions, hasOwnList, scrollRef, children }
     >
       <KeyboardAvoidingView behavior="padding" className="flex-1">
         {header}
-        {hasOwnList ? (
-          <View className={`flex-1 ${COLUMN_CLASS}`}>{children}</View>
-        ) : (
-          <ScrollView
-            ref={scrollRef}
-            keyboardShouldPersistTaps="handled"
-            className="flex-1"
-            contentContainerClassName={`grow px-gutter pb-gutter ${COLUMN_CLASS}`}
-          >
-            {children}
-          </ScrollView>
-        )}
-        <ScreenToast />
-        {actions && (
-          <View className="border-t-2 border-rule">
-            <View className={`px-gutter py-3 ${COLUMN_CLASS}`}>
-              <ButtonRow buttons={actions} />
+        <View className="flex-1">
+          {hasOwnList ? (
+            <View className={`flex-1 ${COLUMN_CLASS}`}>{children}</View>
+          ) : (
+            <ScrollView
+              ref={scrollRef}
+              keyboardShouldPersistTaps="handled"
+              className="flex-1"
+              contentContainerClassName={`grow px-gutter pb-gutter ${COLUMN_CLASS}`}
+            >
+              {children}
+            </ScrollView>
+          )}
+          <ScreenToast />
+          {actions && (
+            <View className="border-t-2 border-rule">
+              <View className={`px-gutter py-3 ${COLUMN_CLASS}`}>
+                <ButtonRow buttons={actions} />
+              </View>
             </View>
-          </View>
-        )}
+          )}
+          <TapGuard />
+        </View>
       </KeyboardAvoidingView>
     </View>
   );

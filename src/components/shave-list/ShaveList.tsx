@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { HistoryFilter } from '../../db/shaves/history-queries';
+import { toMonth } from '../../domain/local-time';
 import { usePagedQuery } from '../../hooks';
 import { shaveEndpoints } from '../../store/shaves';
 import { formatDate } from '../../utils/format';
@@ -29,7 +30,7 @@ export const ShaveList = ({ filter, hidesMonths, ...props }: Props) => {
       keyExtractor={({ id }) => id}
       renderItem={({ item: { id, day }, index }) => {
         const pageStart = index - (index % ROWS_PER_READ);
-        const startsMonth = !keys[index - 1]?.day.startsWith(day.slice(0, 7));
+        const startsMonth = !keys[index - 1]?.day.startsWith(toMonth(day));
         return (
           <View className="pb-2">
             {startsMonth && !hidesMonths && <Section title={formatDate(day, 'MMMM yyyy')} />}

@@ -77,8 +77,7 @@ export const getBladeHistory = async (context: QueryContext, pieceId: string) =>
       context,
       shaves.map(({ id }) => id),
     ),
-    canJoinEarlierBlade:
-      (await findResumableLoad(context, loads[0]?.replacedLoadId ?? null)) !== undefined,
+    canJoinEarlierBlade: (await findResumableLoad(context, loads[0])) !== undefined,
   };
 };
 

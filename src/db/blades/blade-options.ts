@@ -1,15 +1,24 @@
-import type { BladeLoadRecord } from '@third-pass/protocol';
+import type { BladeLoadRecord, ShaveRecord } from '@third-pass/protocol';
 import { and, eq, ne } from 'drizzle-orm';
-import { countUses } from '../../domain/blades/ledger';
-import { listBladeOptions, type BladeFacts, type CountedLoad } from '../../domain/blades/options';
+import type { BladeFacts } from '../../domain/blades/facts';
+import { listBladeOptions } from '../../domain/blades/options';
 import { formatItemName } from '../../domain/items';
 import { findSlotItemId } from '../../domain/shaves';
 import type { QueryContext } from '../context';
 import { readLedger } from '../derived/read-ledgers';
 import { readRecord, readRecords } from '../records';
 import { bladePieces } from '../schema';
-import { listBladeSummaries } from './blade-summary';
-import { findLikelyLoad, findLiveLoad, LATEST_INSTANT, readPiece } from './find-loads';
+import { listBladeSummaries, type BladeSummary } from './blade-summary';
+import { canMoveAt } from './can-move-at';
+import { countLoad, readBladeItem, type DraftShave } from './count-load';
+import {
+  findLikelyLoad,
+  findLiveLoad,
+  findReplacedLoad,
+  findUpcomingLoad,
+  LATEST_INSTANT,
+  readPiece,
+} from './find-loads';
 
 /** Beyond these most recent ones, a used blade can be moved from the razor's own screen. */
 const MAX_USED_BLADES = 8;
@@ -23,15 +32,65 @@ export type BladeOptionsInput = {
   bladeId: string | null;
 };
 
-const readBladeItem = async (context: QueryContext, bladeId: string) => {
-  const item = await readRecord(context, 'item', bladeId);
-  return {
-    id: item.id,
-    name: formatItemName(item),
-    isArchived: item.status === 'archived',
-    freshThreshold: item.bladeThreshold ?? context.getDefaultThreshold(),
-  };
+/** The load that the razor would have had if `shave` had itself changed or moved no blade. */
+const findLoadBeforeShave = async (
+  context: QueryContext,
+  shave: DraftShave,
+  razorId: string,
+  savedLoad?: BladeLoadRecord,
+) => {
+  const likely = await findLikelyLoad(context, razorId, shave.performedAt);
+  if (likely)
+    return likely.openedByShaveId === shave.id ? findReplacedLoad(context, likely) : likely;
+  if (savedLoad?.openedByShaveId !== shave.id) return undefined;
+  const { loads } = await readLedger(context.db, savedLoad.pieceId);
+  return loads.find(
+    (load) =>
+      load.razorId === razorId &&
+      load.endReason === 'moved' &&
+      load.removedAt === savedLoad.loadedAt,
+  );
 };
+
+const describeLocation = ({ state, razor }: BladeSummary, razorId: string) => {
+  if (state !== 'loaded') return 'Set aside';
+  return razor.id === razorId ? 'The one in it now' : `From ${formatItemName(razor)}`;
+};
+
+const listUsedBlades = async (
+  context: QueryContext,
+  shave: DraftShave,
+  razorId: string,
+  bladeId: string,
+) => {
+  const isUsable = and(eq(bladePieces.bladeId, bladeId), ne(bladePieces.state, 'discarded'));
+  const summaries = await listBladeSummaries(context, isUsable, MAX_USED_BLADES);
+  const usedBlades: BladeFacts['usedBlades'] = [];
+  for (const summary of summaries) {
+    const { pieceId } = summary;
+    const piece = await readPiece(context, pieceId);
+    usedBlades.push({
+      ...(await countLoad(context, shave, await readRecord(context, 'bladeLoad', piece.loadId))),
+      location: describeLocation(summary, razorId),
+      canMove: await canMoveAt(context, {
+        pieceId,
+        razorId,
+        shaveId: shave.id,
+        instant: shave.performedAt,
+      }),
+    });
+  }
+  return usedBlades;
+};
+
+const crossesBladeChange = async (
+  context: QueryContext,
+  stored: ShaveRecord,
+  razorId: string,
+  instant: number,
+) =>
+  (await findLikelyLoad(context, razorId, stored.performedAt))?.id !==
+  (await findLikelyLoad(context, razorId, instant))?.id;
 
 /** The blades that the Log shave form offers for a razor and a time, and the one that it proposes. */
 export const getBladeOptions = async (
@@ -40,68 +99,32 @@ export const getBladeOptions = async (
 ) => {
   const instant = performedAt ?? LATEST_INSTANT;
   const [stored] = await readRecords(context, 'shave', [shaveId]);
-  const thisShave = {
+  const shave = {
     id: shaveId,
     performedAt: instant,
     createdAt: stored?.createdAt ?? LATEST_INSTANT,
   };
+  const savedLoad = await findLiveLoad(context, stored?.bladeLoadId);
+  const countIfFound = async (load?: BladeLoadRecord) => load && countLoad(context, shave, load);
+  const readIfPicked = async (itemId: string | null) =>
+    itemId ? readBladeItem(context, itemId) : undefined;
 
-  const countPiece = async (pieceId: string) => {
-    const piece = await readPiece(context, pieceId);
-    const { loads, shaves } = await readLedger(context.db, pieceId);
-    const others = shaves.filter(({ id }) => id !== shaveId);
-    const useNumber = countUses(loads, [...others, thisShave]).useNumbers.get(shaveId) ?? 1;
-    const count = { useNumber, threshold: piece.threshold, remindersOff: piece.remindersOff };
-    return { others, blade: { pieceId, item: await readBladeItem(context, piece.bladeId), count } };
-  };
-
-  const countLoad = async (load?: BladeLoadRecord): Promise<CountedLoad | undefined> => {
-    if (!load) return undefined;
-    const { blade, others } = await countPiece(load.pieceId);
-    return {
-      ...blade,
-      load,
-      isUnused: others.every(({ loadId }) => loadId !== load.id),
-      laterShaveCount:
-        load.loadedAt > instant ? 0 : others.filter((other) => other.performedAt > instant).length,
+  const facts: BladeFacts = { canLoad: false, picked: await readIfPicked(bladeId), usedBlades: [] };
+  if (stored && findSlotItemId(stored.items, 'razor') === razorId) {
+    facts.saved = {
+      link: await countIfFound(savedLoad),
+      item: await readIfPicked(findSlotItemId(stored.items, 'blade')),
+      crossesBladeChange:
+        razorId !== null && (await crossesBladeChange(context, stored, razorId, instant)),
     };
-  };
-
-  const isSameRazor = stored !== undefined && findSlotItemId(stored.items, 'razor') === razorId;
-  const storedBladeId = isSameRazor ? findSlotItemId(stored.items, 'blade') : null;
-  const likelyLoad = razorId ? await findLikelyLoad(context, razorId, instant) : undefined;
-  // For a shave that changed the blade itself, "the same blade" is the one that it replaced.
-  const heldLoad =
-    likelyLoad?.openedByShaveId === shaveId
-      ? await findLiveLoad(context, likelyLoad.replacedLoadId)
-      : likelyLoad;
-
-  const usedBlades: BladeFacts['usedBlades'] = [];
-  if (razorId && bladeId) {
-    const isUsable = and(eq(bladePieces.bladeId, bladeId), ne(bladePieces.state, 'discarded'));
-    for (const { pieceId, state, razor } of await listBladeSummaries(
-      context,
-      isUsable,
-      MAX_USED_BLADES,
-    )) {
-      const { blade } = await countPiece(pieceId);
-      usedBlades.push({ ...blade, razorName: state === 'loaded' ? formatItemName(razor) : null });
-    }
   }
-
-  return listBladeOptions({
-    shaveId,
-    hasRazor: razorId !== null,
-    held: await countLoad(heldLoad),
-    replaced: await countLoad(await findLiveLoad(context, heldLoad?.replacedLoadId)),
-    picked: bladeId ? await readBladeItem(context, bladeId) : undefined,
-    usedBlades,
-    saved: isSameRazor
-      ? {
-          isSameTime: stored.performedAt === performedAt,
-          link: await countLoad(await findLiveLoad(context, stored.bladeLoadId)),
-          item: storedBladeId ? await readBladeItem(context, storedBladeId) : undefined,
-        }
-      : undefined,
-  });
+  if (razorId) {
+    facts.canLoad = (await readRecord(context, 'item', razorId)).status === 'active';
+    facts.held = await countIfFound(await findLoadBeforeShave(context, shave, razorId, savedLoad));
+    facts.upcoming = await countIfFound(await findUpcomingLoad(context, razorId, instant));
+    if (facts.held?.isUnused)
+      facts.replaced = await countIfFound(await findReplacedLoad(context, facts.held.load));
+    if (bladeId) facts.usedBlades = await listUsedBlades(context, shave, razorId, bladeId);
+  }
+  return listBladeOptions(facts);
 };

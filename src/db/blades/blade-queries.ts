@@ -1,7 +1,7 @@
-import { and, avg, count, eq, gt, gte, isNull, ne, notInArray } from 'drizzle-orm';
+import { and, avg, count, eq, gt, gte, ne, notInArray } from 'drizzle-orm';
 import type { QueryContext } from '../context';
 import { readRecord } from '../records';
-import { bladePieces, items } from '../schema';
+import { bladePieces, IS_LIVE_ITEM, items } from '../schema';
 import { itemSummaryColumns } from '../summaries';
 import { listBladeSummaries } from './blade-summary';
 import { IS_LOADED } from './find-loads';
@@ -34,7 +34,7 @@ export const listEmptyRazors = ({ db }: QueryContext) =>
       and(
         eq(items.category, 'razor'),
         eq(items.status, 'active'),
-        isNull(items.deletedAt),
+        IS_LIVE_ITEM,
         ne(items.format, 'straight'),
         notInArray(
           items.id,

@@ -1,5 +1,6 @@
+import type { BladeLoadRecord } from '@third-pass/protocol';
 import { millisecondsInHour } from 'date-fns/constants';
-import { and, desc, eq, getTableColumns, gt, lte, or } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, gt, lte, or, sql } from 'drizzle-orm';
 import { RefusalError } from '../../domain/errors';
 import type { QueryContext } from '../context';
 import { IS_LIVE_LOAD, readLedger } from '../derived/read-ledgers';
@@ -10,6 +11,8 @@ export const LATEST_INSTANT = Number.MAX_SAFE_INTEGER;
 
 /** People often enter a blade a day or two after they first shaved with it. */
 const LOOKAHEAD_MS = 48 * millisecondsInHour;
+
+const HAS_DURATION = sql`${bladeLoads.removedAt} is not ${bladeLoads.loadedAt}`;
 
 export const IS_LOADED = eq(bladePieces.state, 'loaded');
 
@@ -61,23 +64,35 @@ export const findHeldLoad = ({ db }: QueryContext, razorId: string, instant: num
     .limit(1)
     .get();
 
-/** The razor's first load after `instant`. */
+/** The razor's first load after `instant`. A load that ends as it begins never occupied the razor. */
 export const findNextLoad = ({ db }: QueryContext, razorId: string, instant: number) =>
   db
     .select()
     .from(bladeLoads)
-    .where(and(eq(bladeLoads.razorId, razorId), gt(bladeLoads.loadedAt, instant), IS_LIVE_LOAD))
+    .where(
+      and(
+        eq(bladeLoads.razorId, razorId),
+        gt(bladeLoads.loadedAt, instant),
+        HAS_DURATION,
+        IS_LIVE_LOAD,
+      ),
+    )
     .orderBy(bladeLoads.loadedAt, bladeLoads.id)
     .limit(1)
     .get();
 
-/** The load that a shave with the razor at `instant` most likely used. */
-export const findLikelyLoad = async (context: QueryContext, razorId: string, instant: number) => {
-  const held = await findHeldLoad(context, razorId, instant);
-  if (held) return held;
+export const findUpcomingLoad = async (context: QueryContext, razorId: string, instant: number) => {
   const next = await findNextLoad(context, razorId, instant);
-  return next && next.loadedAt - instant <= LOOKAHEAD_MS ? next : undefined;
+  if (!next) return undefined;
+  // Shaves that were backfilled onto the load show that the blade was in use before it was entered.
+  const { shaves } = await readLedger(context.db, next.pieceId);
+  const firstShaveAt = shaves.find(({ loadId }) => loadId === next.id)?.performedAt ?? Infinity;
+  return Math.min(next.loadedAt, firstShaveAt) - instant <= LOOKAHEAD_MS ? next : undefined;
 };
+
+/** The load that a shave with the razor at `instant` most likely used. */
+export const findLikelyLoad = async (context: QueryContext, razorId: string, instant: number) =>
+  (await findHeldLoad(context, razorId, instant)) ?? findUpcomingLoad(context, razorId, instant);
 
 /** The part of a physical blade's ledger that lies after `instant`. */
 export const readLedgerAfter = async ({ db }: QueryContext, pieceId: string, instant: number) => {
@@ -88,8 +103,28 @@ export const readLedgerAfter = async ({ db }: QueryContext, pieceId: string, ins
   };
 };
 
-/** The load with `loadId`, unless its blade has been loaded again since. */
-export const findResumableLoad = async (context: QueryContext, loadId: string | null) => {
-  const load = await findLiveLoad(context, loadId);
-  return load && (await readPiece(context, load.pieceId)).loadId === load.id ? load : undefined;
+/** The load that ended as `load` began. Edits can split or remove the one that `replacedLoadId` names. */
+export const findReplacedLoad = async ({ db }: QueryContext, load?: BladeLoadRecord) => {
+  if (!load?.replacedLoadId) return undefined;
+  return db
+    .select()
+    .from(bladeLoads)
+    .where(
+      and(
+        eq(bladeLoads.razorId, load.razorId),
+        eq(bladeLoads.removedAt, load.loadedAt),
+        HAS_DURATION,
+        IS_LIVE_LOAD,
+      ),
+    )
+    .orderBy(desc(bladeLoads.loadedAt), desc(bladeLoads.id))
+    .get();
+};
+
+/** The load that `load` replaced, unless its blade has been loaded again since. */
+export const findResumableLoad = async (context: QueryContext, load?: BladeLoadRecord) => {
+  const replaced = await findReplacedLoad(context, load);
+  return replaced && (await readPiece(context, replaced.pieceId)).loadId === replaced.id
+    ? replaced
+    : undefined;
 };

@@ -3,16 +3,16 @@ import { RefusalError } from '../../domain/errors';
 import type { Transaction } from '../context';
 import { readLedger } from '../derived/read-ledgers';
 import { deleteRecord, readRecord, updateRecord } from '../records';
-import { readSettledPiece } from './blade-actions';
+import { reconcilePiece } from './blade-actions';
 import { findResumableLoad } from './find-loads';
 import { reassignLedger } from './reassign-ledger';
 import { retractLoad } from './retract-load';
 
 // The actions with which a blade's history puts a mistake right.
 
-const readSettledLoad = async (tx: Transaction, loadId: string) => {
+const reconcileLoad = async (tx: Transaction, loadId: string) => {
   const { pieceId } = await readRecord(tx, 'bladeLoad', loadId);
-  await readSettledPiece(tx, pieceId);
+  await reconcilePiece(tx, pieceId);
   return readRecord(tx, 'bladeLoad', loadId);
 };
 
@@ -33,21 +33,21 @@ const mergeLoads = async (tx: Transaction, earlier: BladeLoadRecord, load: Blade
 
 /** "I never loaded it": reverses a load or a move that has no shaves. */
 export const undoLoad = async (tx: Transaction, loadId: string) => {
-  if (!(await retractLoad(tx, await readSettledLoad(tx, loadId)))) {
+  if (!(await retractLoad(tx, await reconcileLoad(tx, loadId)))) {
     throw new RefusalError('This blade has been used since, so that cannot be undone.');
   }
 };
 
 /** "It was the same blade": joins a blade, by its first load, to the one that it replaced. */
 export const undoBladeChange = async (tx: Transaction, loadId: string) => {
-  const load = await readSettledLoad(tx, loadId);
-  const replaced = await findResumableLoad(tx, load.replacedLoadId);
+  const load = await reconcileLoad(tx, loadId);
+  const replaced = await findResumableLoad(tx, load);
   if (!replaced) throw new RefusalError('The earlier blade has been loaded again since.');
   await mergeLoads(tx, replaced, load);
 };
 
 export const undoCorrection = async (tx: Transaction, loadId: string) => {
-  const load = await readSettledLoad(tx, loadId);
+  const load = await reconcileLoad(tx, loadId);
   const { loads } = await readLedger(tx.db, load.pieceId);
   const earlier = loads[loads.findIndex(({ id }) => id === loadId) - 1];
   if (!earlier) throw new RefusalError('That correction is already gone.');

@@ -1,17 +1,20 @@
 import fc from 'fast-check';
+import { createSampler } from '../../../dev/sample-data/sampler';
 import { recountFromFacts } from '../../../test/support/recount';
 import { HOUR } from '../../../test/support/test-clock';
 import { createTestDen } from '../../../test/support/test-den';
 import { RefusalError } from '../../domain/errors';
+import { archiveItem, unarchiveItem } from '../items/item-actions';
 import { undoRevisions } from '../records';
 import { bladeLoads, bladePieces, items, shaveItems, shaves } from '../schema';
 import { deleteShave } from '../shaves/shave-actions';
 import { correctCount, loadBlade, moveBlade, removeBlade } from './blade-actions';
-import { undoLoad } from './history-actions';
+import { undoBladeChange, undoCorrection, undoLoad } from './history-actions';
 import { setBladeReminder } from './thresholds';
 
 const SEED = 20270108;
 const RUN_COUNT = 120;
+const TIME_LIMIT_MS = 280_000;
 
 const pickFrom = (values, index) => values[index % values.length];
 
@@ -59,6 +62,14 @@ const STEPS = {
       remindersOff: false,
     }),
   undoLoad: (den, _step, { piece }) => piece && den.performAction(undoLoad, piece.loadId),
+  undoBladeChange: (den, _step, { firstLoad }) =>
+    firstLoad && den.performAction(undoBladeChange, firstLoad.id),
+  undoCorrection: (den, _step, { correction }) =>
+    correction && den.performAction(undoCorrection, correction.id),
+  archive: (den, { count }, { razorId }) =>
+    count === 0
+      ? den.performAction(archiveItem, { itemId: razorId, reason: 'onLoan' })
+      : den.performAction(unarchiveItem, razorId),
   undo: (den, _step, { revisions }) => revisions && den.performAction(undoRevisions, revisions),
 };
 
@@ -102,8 +113,22 @@ const ignoreRefusal = (error) => {
   if (!(error instanceof RefusalError)) throw error;
 };
 
+const pickTargets = (den, tables, { razorIndex, targetIndex }) => {
+  const piece = pickFrom(tables.pieces, targetIndex);
+  const [firstLoad, ...laterLoads] = recountFromFacts(tables).liveLoads.filter(
+    ({ pieceId }) => pieceId === piece?.id,
+  );
+  return {
+    razorId: pickFrom([den.razorR, den.razorS], razorIndex).id,
+    shave: pickFrom(tables.shaves, targetIndex),
+    piece,
+    firstLoad,
+    correction: laterLoads.find(({ startUses }) => startUses !== null),
+  };
+};
+
 const playSteps = async (steps) => {
-  const den = await createTestDen();
+  const den = await createTestDen({ createId: createSampler(SEED).createId });
   den.settings.defaultThreshold = 2;
   const notifiedPieceIds = new Set();
   let tables = await readTables(den);
@@ -111,13 +136,10 @@ const playSteps = async (steps) => {
 
   for (const step of steps) {
     den.clock.advanceBy(step.hoursLater * HOUR);
-    const targets = {
-      razorId: pickFrom([den.razorR, den.razorS], step.razorIndex).id,
-      shave: pickFrom(tables.shaves, step.targetIndex),
-      piece: pickFrom(tables.pieces, step.targetIndex),
-      revisions,
-    };
-    const outcome = await STEPS[step.name](den, step, targets)?.catch(ignoreRefusal);
+    const targets = { ...pickTargets(den, tables, step), revisions };
+    const pending = STEPS[step.name](den, step, targets);
+    // Whatever the form offers must be accepted. Other steps pick their targets blindly.
+    const outcome = await (/^(log|edit)/.test(step.name) ? pending : pending?.catch(ignoreRefusal));
     revisions = outcome?.revisions;
     tables = await readTables(den);
     expectConsistent(tables);
@@ -140,7 +162,13 @@ test(
   () =>
     fc.assert(
       fc.asyncProperty(fc.array(stepArbitrary, { maxLength: 40, size: 'max' }), playSteps),
-      { seed: SEED, numRuns: RUN_COUNT },
+      {
+        seed: SEED,
+        numRuns: RUN_COUNT,
+        // Shrinking a failure can take many minutes.
+        interruptAfterTimeLimit: TIME_LIMIT_MS,
+        markInterruptAsFailure: true,
+      },
     ),
   300_000,
 );

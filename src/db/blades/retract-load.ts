@@ -16,7 +16,7 @@ export const retractLoad = async (tx: Transaction, load: BladeLoadRecord) => {
   await deleteRecord(tx, 'bladeLoad', load.id);
   const wasOpen = load.removedAt === null;
 
-  const replaced = await findResumableLoad(tx, load.replacedLoadId);
+  const replaced = await findResumableLoad(tx, load);
   if (replaced) {
     await updateRecord(tx, 'bladeLoad', replaced.id, {
       removedAt: load.removedAt,
@@ -25,13 +25,16 @@ export const retractLoad = async (tx: Transaction, load: BladeLoadRecord) => {
   }
 
   const source = loads.at(-2);
-  if (source && !wasOpen) {
-    await updateRecord(tx, 'bladeLoad', source.id, { endReason: load.endReason });
-  } else if (
-    source?.endReason === 'moved' &&
-    !(await findNextLoad(tx, source.razorId, source.loadedAt))
-  ) {
-    await updateRecord(tx, 'bladeLoad', source.id, { removedAt: null, endReason: null });
+  if (source) {
+    const { threshold, remindersOff } = load;
+    const returnsToSource =
+      wasOpen &&
+      source.endReason === 'moved' &&
+      !(await findNextLoad(tx, source.razorId, source.loadedAt));
+    const end = returnsToSource
+      ? { removedAt: null, endReason: null }
+      : { endReason: load.endReason ?? source.endReason };
+    await updateRecord(tx, 'bladeLoad', source.id, { threshold, remindersOff, ...end });
   }
 
   await recomputeDerived(tx);

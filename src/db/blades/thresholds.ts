@@ -2,7 +2,7 @@ import { and, eq, isNull, ne } from 'drizzle-orm';
 import type { QueryContext, Transaction } from '../context';
 import { updateRecord } from '../records';
 import { bladePieces, items } from '../schema';
-import { readSettledPiece } from './blade-actions';
+import { reconcilePiece } from './blade-actions';
 import { IS_LOADED } from './find-loads';
 
 type ReminderInput = { pieceId: string; threshold: number; remindersOff: boolean };
@@ -12,7 +12,7 @@ export const setBladeReminder = async (
   tx: Transaction,
   { pieceId, ...reminder }: ReminderInput,
 ) => {
-  const { load } = await readSettledPiece(tx, pieceId);
+  const { load } = await reconcilePiece(tx, pieceId);
   await updateRecord(tx, 'bladeLoad', load.id, reminder);
 };
 

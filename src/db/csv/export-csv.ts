@@ -3,9 +3,8 @@ import type { FileKind } from '../../domain/csv/fields';
 import { formatDenCsv, formatLogCsv } from '../../domain/csv/format-exports';
 import { getLocalDay } from '../../services/clock/clock';
 import type { QueryContext } from '../context';
-import { IS_LIVE_ITEM } from '../items/item-lists';
 import { readTagLabels } from '../items/tags';
-import { items } from '../schema';
+import { IS_LIVE_ITEM, items } from '../schema';
 import { listStoredShaves } from './stored-records';
 
 const exportDen = async (context: QueryContext) => {

@@ -1,12 +1,11 @@
 import type { ShaveItem } from '@third-pass/protocol';
-import { and, eq, getTableColumns, isNull, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import { normalizeName, normalizeText } from '../../domain/csv/cell-text';
 import type { StoredItem } from '../../domain/csv/import-plan';
 import type { StoredShave } from '../../domain/csv/match-shaves';
 import type { StoredPiece } from '../../domain/csv/rebuild-loads';
 import type { Database } from '../connection';
-import { IS_LIVE_ITEM } from '../items/item-lists';
-import { bladeLoads, bladePieces, items, shaves } from '../schema';
+import { bladeLoads, bladePieces, IS_LIVE_ITEM, IS_LIVE_SHAVE, items, shaves } from '../schema';
 
 const SHAVES_PER_PAGE = 2_000;
 
@@ -48,7 +47,7 @@ const listShavePage = (db: Database, cursor: Cursor | undefined) =>
     .from(shaves)
     .where(
       and(
-        isNull(shaves.deletedAt),
+        IS_LIVE_SHAVE,
         cursor &&
           sql`(performed_at, created_at, id) > (${cursor.performedAt}, ${cursor.createdAt}, ${cursor.id})`,
       ),

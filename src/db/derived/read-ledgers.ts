@@ -1,8 +1,8 @@
-import { and, eq, isNull, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { groupBy } from '../../utils/collections';
 import { isIn } from '../bulk-sql';
 import type { Database } from '../connection';
-import { bladeLoads, shaves } from '../schema';
+import { bladeLoads, IS_LIVE_SHAVE, shaves } from '../schema';
 
 /** A deleted load counts as live while a live shave refers to it. */
 export const IS_LIVE_LOAD = sql`(
@@ -29,7 +29,7 @@ export const readLedgers = async (db: Database, pieceIds: ReadonlySet<string>) =
       pieceId: bladeLoads.pieceId,
     })
     .from(bladeLoads)
-    .innerJoin(shaves, and(eq(shaves.bladeLoadId, bladeLoads.id), isNull(shaves.deletedAt)))
+    .innerJoin(shaves, and(eq(shaves.bladeLoadId, bladeLoads.id), IS_LIVE_SHAVE))
     .where(isIn(bladeLoads.pieceId, pieceIds))
     .orderBy(bladeLoads.pieceId, shaves.performedAt);
 

@@ -6,9 +6,8 @@ import { foldText } from '../../domain/fold-text';
 import { formatItemName } from '../../domain/items';
 import { assertAllowed } from '../../domain/tier';
 import type { QueryContext } from '../context';
-import { bladePieces, items } from '../schema';
+import { bladePieces, IS_LIVE_ITEM, items } from '../schema';
 import { itemSummaryColumns } from '../summaries';
-import { IS_LIVE_ITEM } from './item-lists';
 
 export type ItemIdentity = { id: string; category: Category; brand: string; name: string };
 

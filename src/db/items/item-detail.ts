@@ -1,12 +1,12 @@
 import type { Category } from '@third-pass/protocol';
-import { and, count, desc, eq, ne, sql } from 'drizzle-orm';
+import { and, count, desc, eq, inArray, ne, sql } from 'drizzle-orm';
+import { HARDWARE, SOFTWARE } from '../../domain/categories';
 import { listEarlierBlades } from '../blades/blade-history';
 import { findRazorBlade, getBladeItemUsage } from '../blades/blade-queries';
 import type { QueryContext } from '../context';
-import { items } from '../schema';
+import { IS_LIVE_ITEM, items } from '../schema';
 import { listShavesWith } from '../shaves/shave-queries';
 import { isItemUsed } from './item-checks';
-import { IS_LIVE_ITEM } from './item-lists';
 import { listMatches } from './matches';
 import { readTagLabels } from './tags';
 
@@ -38,13 +38,19 @@ export const getItemDetail = async (context: QueryContext, itemId: string) => {
 
 export type ItemDetailData = NonNullable<Awaited<ReturnType<typeof getItemDetail>>>;
 
-/** The brands and materials already in the den. Those of `category` come first, then the most common. */
+/** The brands and materials of the den's hardware, or of its software. Those of `category` come first, then the most common. */
 export const listSuggestions = async ({ db }: QueryContext, category: Category) => {
   const listValues = async (column: typeof items.brand | typeof items.material) => {
     const rows = await db
       .select({ value: sql<string>`${column}` })
       .from(items)
-      .where(and(IS_LIVE_ITEM, ne(column, '')))
+      .where(
+        and(
+          IS_LIVE_ITEM,
+          ne(column, ''),
+          inArray(items.category, HARDWARE.includes(category) ? HARDWARE : SOFTWARE),
+        ),
+      )
       .groupBy(column)
       .orderBy(desc(sql`max(${eq(items.category, category)})`), desc(count()), column);
     return rows.map(({ value }) => value);

@@ -73,5 +73,6 @@ test('recent items are limited per category', async () => {
 });
 
 test("the brands of the edited item's category are suggested first", async () => {
-  expect((await core.runQuery(listSuggestions, 'razor')).brand).toEqual(['Mühle', 'D.R. Harris']);
+  await core.seedItem('blade', 'Green', { brand: 'Astra' });
+  expect((await core.runQuery(listSuggestions, 'razor')).brand).toEqual(['Mühle', 'Astra']);
 });

@@ -1,13 +1,11 @@
 import { CATEGORIES, type Category, type Format, type ItemStatus } from '@third-pass/protocol';
-import { and, asc, count, desc, eq, isNull, or, sql } from 'drizzle-orm';
+import { and, asc, count, desc, eq, or, sql } from 'drizzle-orm';
 import { isIn } from '../bulk-sql';
 import type { QueryContext } from '../context';
-import { items, scentTags } from '../schema';
+import { IS_LIVE_ITEM, items, scentTags } from '../schema';
 import { itemSummaryColumns } from '../summaries';
 import { containsText, toSearchTerms } from '../text-search';
 import { readTagLabels } from './tags';
-
-export const IS_LIVE_ITEM = isNull(items.deletedAt);
 
 const SORT_ORDERS = {
   name: [asc(items.nameKey)],

@@ -4,9 +4,8 @@ import { MATCHABLE } from '../../domain/categories';
 import { RefusalError } from '../../domain/errors';
 import type { QueryContext, Transaction } from '../context';
 import { createRecord, deleteRecord } from '../records';
-import { items, matchPairs } from '../schema';
+import { IS_LIVE_ITEM, items, matchPairs } from '../schema';
 import { itemSummaryColumns } from '../summaries';
-import { IS_LIVE_ITEM } from './item-lists';
 import { readLiveItem } from './read-live-item';
 
 const listPairs = async ({ db }: QueryContext, itemId: string) => {

@@ -4,7 +4,7 @@ import { groupBy } from '../../utils/collections';
 import { isIn } from '../bulk-sql';
 import type { QueryContext, Transaction } from '../context';
 import { createRecord, deleteRecord, updateRecord } from '../records';
-import { items, itemScentTags, scentTags } from '../schema';
+import { IS_LIVE_ITEM, items, itemScentTags, scentTags } from '../schema';
 
 // A tag is identified by its folded label. Two phones can each create a row for it, so every
 // function here treats the rows that share a `labelKey` as one tag.
@@ -23,7 +23,7 @@ export const listTags = ({ db }: QueryContext) =>
     .select({ label: sql<string>`min(${scentTags.label})`, itemCount: countDistinct(items.id) })
     .from(scentTags)
     .leftJoin(itemScentTags, eq(itemScentTags.tagId, scentTags.id))
-    .leftJoin(items, and(eq(items.id, itemScentTags.itemId), isNull(items.deletedAt)))
+    .leftJoin(items, and(eq(items.id, itemScentTags.itemId), IS_LIVE_ITEM))
     .where(IS_LIVE_TAG)
     .groupBy(scentTags.labelKey)
     .orderBy(scentTags.labelKey)

@@ -7,5 +7,4 @@ export {
   storeRecords,
   updateRecord,
   type RecordFields,
-  type RecordWrite,
 } from './write-records';

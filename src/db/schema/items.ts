@@ -5,7 +5,7 @@ import {
   ITEM_STATUSES,
   SCENT_CATEGORIES,
 } from '@third-pass/protocol';
-import { sql } from 'drizzle-orm';
+import { isNull, sql } from 'drizzle-orm';
 import { index, integer, primaryKey, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { createSyncedColumns } from './synced-columns';
 
@@ -88,3 +88,5 @@ export const matchPairs = sqliteTable(
     index('match_pairs_by_item_b').on(table.itemBId),
   ],
 );
+
+export const IS_LIVE_ITEM = isNull(items.deletedAt);

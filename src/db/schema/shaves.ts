@@ -1,5 +1,5 @@
 import { AREAS, CATEGORIES } from '@third-pass/protocol';
-import { sql } from 'drizzle-orm';
+import { isNull, sql } from 'drizzle-orm';
 import { index, integer, primaryKey, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { createSyncedColumns } from './synced-columns';
 
@@ -57,3 +57,5 @@ export const shaveItems = sqliteTable(
     index('shave_items_by_item').on(table.itemId, table.usedAt, table.shaveId),
   ],
 );
+
+export const IS_LIVE_SHAVE = isNull(shaves.deletedAt);

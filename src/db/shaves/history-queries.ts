@@ -2,9 +2,8 @@ import type { Area } from '@third-pass/protocol';
 import { and, between, count, desc, eq, gte, isNull, sql } from 'drizzle-orm';
 import type { LocalDay } from '../../domain/local-time';
 import type { QueryContext } from '../context';
-import { shaves } from '../schema';
+import { IS_LIVE_SHAVE, shaves } from '../schema';
 import { buildSearchCondition } from './search-condition';
-import { IS_LIVE_SHAVE } from './shave-queries';
 
 export type HistoryFilter = {
   search?: string;

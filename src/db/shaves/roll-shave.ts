@@ -8,8 +8,7 @@ import { groupBy } from '../../utils/collections';
 import { IS_LOADED } from '../blades/find-loads';
 import { isIn } from '../bulk-sql';
 import type { QueryContext } from '../context';
-import { IS_LIVE_ITEM } from '../items/item-lists';
-import { bladePieces, items, shaveItems } from '../schema';
+import { bladePieces, IS_LIVE_ITEM, items, shaveItems } from '../schema';
 import { itemSummaryColumns, type ItemSummary } from '../summaries';
 
 const IS_ACTIVE_ITEM = and(eq(items.status, 'active'), IS_LIVE_ITEM);

@@ -6,7 +6,9 @@ import { applyBladeChoice } from '../blades/apply-choice';
 import type { BladeSummary } from '../blades/blade-summary';
 import { claimReminder } from '../blades/claim-reminder';
 import { findLiveLoad, LATEST_INSTANT } from '../blades/find-loads';
+import { undoBladeChange } from '../blades/history-actions';
 import { retractLoad } from '../blades/retract-load';
+import { shiftLoad } from '../blades/shift-load';
 import type { Transaction } from '../context';
 import { recomputeDerived } from '../derived/recompute-derived';
 import { createRecord, deleteRecord, readRecord, readRecords, updateRecord } from '../records';
@@ -62,10 +64,16 @@ const writeShave = async (
   return { useNumber: await getUseNumber(tx, input.id), reminder, discardedPieceId };
 };
 
-/** Reverses the blade change that `shave` made, once it is no longer linked to that load. */
-const retractOpenedLoad = async (tx: Transaction, shave: ShaveRecord) => {
+/** The load that `shave` opened, if it is linked to it. */
+const findOwnLoad = async (tx: Transaction, shave: ShaveRecord) => {
   const load = await findLiveLoad(tx, shave.bladeLoadId);
-  if (load?.openedByShaveId === shave.id) await retractLoad(tx, load);
+  return load?.openedByShaveId === shave.id ? load : undefined;
+};
+
+/** Reverses the blade change that `shave` made, once no shave is linked to that load. */
+const retractOwnLoad = async (tx: Transaction, shave: ShaveRecord) => {
+  const load = await findOwnLoad(tx, shave);
+  return load !== undefined && retractLoad(tx, load);
 };
 
 export const logShave = async (tx: Transaction, input: ShaveInput): Promise<SavedShave> => {
@@ -76,19 +84,32 @@ export const logShave = async (tx: Transaction, input: ShaveInput): Promise<Save
   return writeShave(tx, input);
 };
 
-export const editShave = async (tx: Transaction, input: ShaveInput) => {
+const editKeepingLoad = async (tx: Transaction, input: ShaveInput, stored: ShaveRecord) => {
+  const saved = await writeShave(tx, input, stored);
+  const performedAt = input.time?.performedAt ?? tx.now;
+  const ownLoad = performedAt !== stored.performedAt && (await findOwnLoad(tx, stored));
+  if (ownLoad) await shiftLoad(tx, ownLoad, performedAt);
+  return saved;
+};
+
+export const editShave = async (tx: Transaction, input: ShaveInput): Promise<SavedShave> => {
   const stored = await readRecord(tx, 'shave', input.id);
-  const keepsLoad = input.blade.kind === 'load' && input.blade.loadId === stored.bladeLoadId;
-  if (stored.bladeLoadId && !keepsLoad) {
-    await updateRecord(tx, 'shave', stored.id, { bladeLoadId: null });
-    await retractOpenedLoad(tx, stored);
-    await recomputeDerived(tx);
+  if (input.blade.kind === 'load' && input.blade.loadId === stored.bladeLoadId)
+    return editKeepingLoad(tx, input, stored);
+
+  if (input.blade.kind === 'load' && input.blade.takesLaterShaves && stored.bladeLoadId) {
+    await undoBladeChange(tx, stored.bladeLoadId);
   }
-  return writeShave(tx, input, stored);
+  await updateRecord(tx, 'shave', stored.id, { bladeLoadId: null });
+  await retractOwnLoad(tx, stored);
+  await recomputeDerived(tx);
+  const saved = await writeShave(tx, input, stored);
+  // A new blade may have taken along the later shaves that kept the old load.
+  return (await retractOwnLoad(tx, stored)) ? { ...saved, discardedPieceId: undefined } : saved;
 };
 
 export const deleteShave = async (tx: Transaction, shaveId: string) => {
   const shave = await readRecord(tx, 'shave', shaveId);
   await deleteRecord(tx, 'shave', shaveId);
-  await retractOpenedLoad(tx, shave);
+  await retractOwnLoad(tx, shave);
 };

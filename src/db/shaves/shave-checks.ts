@@ -1,21 +1,17 @@
 import type { ShaveItem } from '@third-pass/protocol';
-import { isNull } from 'drizzle-orm';
 import { RefusalError } from '../../domain/errors';
 import { assertAllowed, FREE_SHAVES } from '../../domain/tier';
-import type { Transaction } from '../context';
+import type { QueryContext, Transaction } from '../context';
 import { assertNotDeleted } from '../items/read-live-item';
 import { readRecords } from '../records';
-import { shaves } from '../schema';
+import { IS_LIVE_SHAVE, shaves } from '../schema';
 
-export const assertRoomForShave = async (tx: Transaction) => {
-  // Rows past the limit cannot change the answer, so a long log is not counted.
-  const rows = await tx.db
-    .select({ id: shaves.id })
-    .from(shaves)
-    .where(isNull(shaves.deletedAt))
-    .limit(FREE_SHAVES);
-  assertAllowed(tx.getTier(), { name: 'addShaves', total: rows.length + 1 });
-};
+/** Counts no further than the free limit, so that a long log costs nothing. */
+export const countShavesUpToLimit = async ({ db }: QueryContext) =>
+  (await db.select({ id: shaves.id }).from(shaves).where(IS_LIVE_SHAVE).limit(FREE_SHAVES)).length;
+
+export const assertRoomForShave = async (tx: Transaction) =>
+  assertAllowed(tx.getTier(), { name: 'addShaves', total: (await countShavesUpToLimit(tx)) + 1 });
 
 export const assertNotInFuture = (tx: Transaction, performedAt: number) => {
   if (performedAt > tx.now)

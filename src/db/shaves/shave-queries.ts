@@ -1,11 +1,9 @@
-import { and, desc, eq, isNotNull, isNull, type SQL } from 'drizzle-orm';
+import { and, desc, eq, isNotNull, type SQL } from 'drizzle-orm';
 import { compareShaves } from '../../domain/blades/ledger';
 import { isIn } from '../bulk-sql';
 import type { QueryContext } from '../context';
-import { shaveItems, shaves } from '../schema';
+import { IS_LIVE_SHAVE, shaveItems, shaves } from '../schema';
 import { attachItems, shaveSummaryColumns } from '../summaries';
-
-export const IS_LIVE_SHAVE = isNull(shaves.deletedAt);
 
 const NEWEST_FIRST = [desc(shaves.performedAt), desc(shaves.createdAt), desc(shaves.id)];
 

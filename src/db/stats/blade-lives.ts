@@ -1,7 +1,7 @@
-import { and, count, desc, eq, inArray, isNull, sql } from 'drizzle-orm';
+import { and, count, desc, eq, inArray, sql } from 'drizzle-orm';
 import type { StatsFilter } from '../../domain/stats/filter';
 import type { Database } from '../connection';
-import { bladePieces, items } from '../schema';
+import { bladePieces, IS_LIVE_ITEM, items } from '../schema';
 import { selectUsedPieceIds } from './shave-filter';
 
 export type BladeLife = Awaited<ReturnType<typeof listBladeLives>>[number];
@@ -20,7 +20,7 @@ export const listBladeLives = (db: Database, filter: StatsFilter) => {
       maxUses: sql<number>`max(${bladePieces.uses})`,
     })
     .from(bladePieces)
-    .innerJoin(items, and(eq(items.id, bladePieces.bladeId), isNull(items.deletedAt)))
+    .innerJoin(items, and(eq(items.id, bladePieces.bladeId), IS_LIVE_ITEM))
     .where(and(eq(bladePieces.state, 'discarded'), inArray(bladePieces.id, usedPieceIds)))
     .groupBy(items.id)
     .orderBy(({ averageUses, pieceCount }) => [desc(averageUses), desc(pieceCount), items.nameKey]);

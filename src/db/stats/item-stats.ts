@@ -1,17 +1,5 @@
 import { millisecondsInDay } from 'date-fns/constants';
-import {
-  and,
-  avg,
-  count,
-  eq,
-  gte,
-  inArray,
-  isNotNull,
-  isNull,
-  or,
-  sql,
-  type SQL,
-} from 'drizzle-orm';
+import { and, avg, count, eq, gte, inArray, isNotNull, or, sql, type SQL } from 'drizzle-orm';
 import {
   getFirstDay,
   getScopeCategories,
@@ -20,7 +8,7 @@ import {
 } from '../../domain/stats/filter';
 import { MIN_RATED_SHAVES } from '../../domain/stats/ratings';
 import type { Database } from '../connection';
-import { items, shaveItems, shaves } from '../schema';
+import { IS_LIVE_ITEM, items, shaveItems, shaves } from '../schema';
 import { matchesFilter } from './shave-filter';
 
 export type ItemStats = Awaited<ReturnType<typeof listItemStats>>[number];
@@ -65,10 +53,7 @@ const selectUsage = (db: Database, filter: StatsFilter, isInScope: SQL | undefin
 
 /** The items of `scope` that are active or were used in the filtered shaves, in name order. */
 export const listItemStats = (db: Database, { filter, scope }: ScopedFilter) => {
-  const isInScope = and(
-    isNull(items.deletedAt),
-    inArray(items.category, getScopeCategories(scope)),
-  );
+  const isInScope = and(IS_LIVE_ITEM, inArray(items.category, getScopeCategories(scope)));
   const usage = selectUsage(db, filter, isInScope);
   return db
     .select({

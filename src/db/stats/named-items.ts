@@ -1,7 +1,7 @@
-import { and, isNull } from 'drizzle-orm';
+import { and } from 'drizzle-orm';
 import { isIn } from '../bulk-sql';
 import type { Database } from '../connection';
-import { items } from '../schema';
+import { IS_LIVE_ITEM, items } from '../schema';
 
 /** The live items among `itemIds`, in name order. */
 export const listNamedItems = (db: Database, itemIds: Iterable<string>) =>
@@ -13,5 +13,5 @@ export const listNamedItems = (db: Database, itemIds: Iterable<string>) =>
       bladeThreshold: items.bladeThreshold,
     })
     .from(items)
-    .where(and(isIn(items.id, itemIds), isNull(items.deletedAt)))
+    .where(and(isIn(items.id, itemIds), IS_LIVE_ITEM))
     .orderBy(items.nameKey, items.id);

@@ -1,7 +1,7 @@
-import { and, eq, gte, inArray, isNull } from 'drizzle-orm';
+import { and, eq, gte, inArray } from 'drizzle-orm';
 import { getFirstDay, type StatsFilter } from '../../domain/stats/filter';
 import type { Database } from '../connection';
-import { bladeLoads, shaves } from '../schema';
+import { bladeLoads, IS_LIVE_SHAVE, shaves } from '../schema';
 
 /**
  * The condition on `shaves` that selects the live shaves of the period and area. All time has a lower
@@ -9,7 +9,7 @@ import { bladeLoads, shaves } from '../schema';
  */
 export const matchesFilter = ({ period, area, today }: StatsFilter) =>
   and(
-    isNull(shaves.deletedAt),
+    IS_LIVE_SHAVE,
     gte(shaves.localDay, getFirstDay(period, today) ?? ''),
     area ? eq(shaves.area, area) : undefined,
   );

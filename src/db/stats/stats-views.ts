@@ -1,8 +1,8 @@
-import { isNull, max } from 'drizzle-orm';
+import { max } from 'drizzle-orm';
 import type { ScopedFilter, StatsFilter } from '../../domain/stats/filter';
 import { assertAllowed } from '../../domain/tier';
 import type { QueryContext } from '../context';
-import { shaves } from '../schema';
+import { IS_LIVE_SHAVE, shaves } from '../schema';
 import { listBladeCurves } from './blade-curves';
 import { listBladeLives } from './blade-lives';
 import { listItemStats } from './item-stats';
@@ -14,7 +14,7 @@ export const getLastShaveDay = async ({ db }: QueryContext) => {
   const [row] = await db
     .select({ day: max(shaves.localDay) })
     .from(shaves)
-    .where(isNull(shaves.deletedAt));
+    .where(IS_LIVE_SHAVE);
   return row?.day ?? null;
 };
 

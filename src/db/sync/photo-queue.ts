@@ -1,12 +1,8 @@
 import { and, eq, not, or, sql } from 'drizzle-orm';
 import { isIn, upsertRows } from '../bulk-sql';
 import type { QueryContext, Transaction } from '../context';
+import { LIVE_PHOTO_KEYS } from '../photo-keys';
 import { photoStates, type PhotoState } from '../schema';
-
-const LIVE_PHOTO_KEYS = sql`
-  select photo_key from shaves where photo_key is not null and deleted_at is null
-  union select image_key from items where image_key is not null and deleted_at is null
-`;
 
 export const listQueuedPhotoKeys = async ({ db }: QueryContext) => {
   const rows = await db.values<[string]>(

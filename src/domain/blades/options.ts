@@ -1,31 +1,5 @@
-import type { BladeLoadRecord } from '@third-pass/protocol';
 import type { BladeChoice } from './choice';
-
-type BladeItem = { id: string; name: string; isArchived: boolean; freshThreshold: number };
-
-/** What a shave would count as on one physical blade. */
-type UseCount = { useNumber: number; threshold: number; remindersOff: boolean };
-type CountedBlade = { pieceId: string; item: BladeItem; count: UseCount };
-
-export type CountedLoad = CountedBlade & {
-  load: BladeLoadRecord;
-  /** Whether no other shave is linked to the load. */
-  isUnused: boolean;
-  laterShaveCount: number;
-};
-
-export type BladeFacts = {
-  shaveId: string;
-  hasRazor: boolean;
-  /** What the razor held at the shave's time, and the load that this one replaced. */
-  held?: CountedLoad;
-  replaced?: CountedLoad;
-  /** The blade item that the user picked, and its blades in other razors or set aside. */
-  picked?: BladeItem;
-  usedBlades: (CountedBlade & { razorName: string | null })[];
-  /** The blade of the saved shave, as long as an edit keeps its razor. */
-  saved?: { isSameTime: boolean; link?: CountedLoad; item?: BladeItem };
-};
+import type { BladeFacts, BladeItem, CountedLoad, UseCount } from './facts';
 
 export type BladeOption = {
   id: string;
@@ -33,6 +7,8 @@ export type BladeOption = {
   choice: BladeChoice;
   item?: BladeItem;
   count?: UseCount;
+  /** Whether the blade is in another razor or set aside. */
+  isElsewhere?: boolean;
 };
 
 export const NO_BLADE_OPTION: BladeOption = {
@@ -45,13 +21,7 @@ const toLoadOption = (
   id: string,
   label: string,
   { load, item, count }: CountedLoad,
-): BladeOption => ({
-  id,
-  label,
-  item,
-  count,
-  choice: { kind: 'load', loadId: load.id },
-});
+): BladeOption => ({ id, label, item, count, choice: { kind: 'load', loadId: load.id } });
 
 const toUncountedOption = (id: string, item: BladeItem): BladeOption => ({
   id,
@@ -60,68 +30,100 @@ const toUncountedOption = (id: string, item: BladeItem): BladeOption => ({
   choice: { kind: 'uncounted', bladeId: item.id },
 });
 
-const getSameOption = ({ held, saved }: BladeFacts) =>
-  // A saved link to the same physical blade stays as it is.
-  held &&
-  toLoadOption('same', 'Same blade', saved?.link?.pieceId === held.pieceId ? saved.link : held);
+const isSameBlade = (a: CountedLoad, b?: CountedLoad) => a.load.pieceId === b?.load.pieceId;
 
-const getSavedOption = (facts: BladeFacts) => {
-  const { saved, held, shaveId } = facts;
-  if (!saved?.link) return saved?.item && toUncountedOption('saved', saved.item);
-  const { link } = saved;
-  if (link.pieceId === held?.pieceId) return getSameOption(facts);
-  const isFresh = link.load.openedByShaveId === shaveId && link.count.useNumber === 1;
-  return toLoadOption('saved', isFresh ? 'Fresh blade' : 'As logged', link);
+/** The load that a fresh blade would replace. The shave's own load stays if later shaves use it. */
+const getReplaceableLoad = ({ saved, held }: BladeFacts) =>
+  saved?.link?.isOwn && saved.link.laterShaveCount > 0 ? saved.link : held;
+
+/** Whether the saved shave itself replaced the blade that the razor held. */
+const isOwnChange = ({ held, saved }: BladeFacts) =>
+  saved?.link?.isOwn === true && saved.link.load.loadedAt === held?.load.removedAt;
+
+const getSameOption = (facts: BladeFacts): BladeOption | undefined => {
+  const { held, saved: { link } = {} } = facts;
+  if (!held) return undefined;
+  // A saved link to the same physical blade stays as it is.
+  const option = toLoadOption('same', 'Same blade', link && isSameBlade(held, link) ? link : held);
+  const canJoinBlades =
+    isOwnChange(facts) && held.isLatest && link?.isFresh && link.laterShaveCount > 0;
+  return canJoinBlades
+    ? { ...option, choice: { kind: 'load', loadId: held.load.id, takesLaterShaves: true } }
+    : option;
 };
 
-const getFreshOption = ({ hasRazor, held, picked, saved }: BladeFacts): BladeOption | undefined => {
-  if (!hasRazor)
-    return picked && picked.id !== saved?.item?.id
-      ? toUncountedOption('uncounted', picked)
-      : undefined;
-  const item = picked ?? held?.item ?? saved?.item;
+const getFreshOption = (facts: BladeFacts): BladeOption | undefined => {
+  const { canLoad, held, upcoming, picked, saved } = facts;
+  const item = picked ?? saved?.item ?? held?.item;
   if (!item) return undefined;
-  const isHeldItem = item.id === held?.item.id;
-  const isAlreadyFresh = [held, saved?.link].some(
-    (blade) => blade?.item.id === item.id && blade.count.useNumber === 1,
-  );
-  if (isAlreadyFresh || (item.isArchived && isHeldItem)) return undefined;
+  if (!canLoad || item.isArchived) {
+    const isOnOffer = item.id === held?.item.id || item.id === saved?.item?.id;
+    return isOnOffer ? undefined : toUncountedOption('uncounted', item);
+  }
+
+  const isFirstUse = (blade?: CountedLoad) =>
+    blade?.item.id === item.id && blade.count.useNumber === 1;
+  if (isFirstUse(saved?.link) || (held?.isUnused && isFirstUse(held))) return undefined;
+
+  const replaceable = getReplaceableLoad(facts);
+  // The user entered the change first, and now logs the shave at its real time.
+  if (
+    upcoming?.isFresh &&
+    upcoming.isUnused &&
+    isFirstUse(upcoming) &&
+    !replaceable?.laterShaveCount
+  ) {
+    return toLoadOption('fresh', 'Fresh blade', upcoming);
+  }
+  const takesLaterShaves =
+    replaceable !== undefined && (replaceable.isOwn || replaceable.item.id === item.id);
   return {
     id: 'fresh',
     label: 'Fresh blade',
     item,
     count: { useNumber: 1, threshold: item.freshThreshold, remindersOff: false },
-    choice: { kind: 'fresh', bladeId: item.id, takesLaterShaves: isHeldItem },
+    choice: { kind: 'fresh', bladeId: item.id, takesLaterShaves },
   };
 };
 
+const getSavedOption = (facts: BladeFacts) => {
+  const { saved, held } = facts;
+  if (!saved?.link) return saved?.item && toUncountedOption('saved', saved.item);
+  const { link } = saved;
+  if (isSameBlade(link, held)) return getSameOption(facts);
+  const isTheFreshOne = link.isOwn && link.isFresh && !getFreshOption(facts);
+  return toLoadOption('saved', isTheFreshOne ? 'Fresh blade' : 'As logged', link);
+};
+
 const getBeforeChangeOption = ({ held, replaced, saved }: BladeFacts) =>
-  held?.isUnused && replaced && replaced.pieceId !== saved?.link?.pieceId
+  held?.isUnused && replaced && !isSameBlade(replaced, saved?.link)
     ? toLoadOption('beforeChange', 'Before the change', replaced)
     : undefined;
 
-const listMoveOptions = ({ usedBlades, held, saved }: BladeFacts) =>
+const listUsedBladeOptions = ({ usedBlades, held, saved }: BladeFacts) =>
   usedBlades
-    .filter(({ pieceId }) => pieceId !== held?.pieceId && pieceId !== saved?.link?.pieceId)
-    .map(({ pieceId, razorName, item, count }): BladeOption => ({
-      id: pieceId,
-      label: `${razorName ? `From ${razorName}` : 'Set aside'} (use ${count.useNumber})`,
-      item,
-      count,
-      choice: { kind: 'move', pieceId },
-    }));
+    .filter((blade) => !isSameBlade(blade, held) && !isSameBlade(blade, saved?.link))
+    // A blade that only this shave has used ceases to exist when the shave leaves it.
+    .filter(({ isOwn, isFresh, isUnused }) => !(isOwn && isFresh && isUnused))
+    .map((blade): BladeOption => {
+      const {
+        load: { pieceId },
+        location,
+        count,
+        canMove,
+      } = blade;
+      const label = `${location} (use ${count.useNumber})`;
+      const option = { ...toLoadOption(pieceId, label, blade), isElsewhere: true };
+      return canMove ? { ...option, choice: { kind: 'move', pieceId } } : option;
+    });
 
-/** Only the user changes a saved link, but a new time proposes the blade of that time. */
-const keepsSavedBlade = ({ saved, held, shaveId }: BladeFacts) => {
+/** Only the user changes a saved link, but a time across a blade change proposes the blade of that time. */
+const keepsSavedBlade = (facts: BladeFacts) => {
+  const { saved, held } = facts;
   if (!saved) return false;
-  if (saved.isSameTime || !held) return true;
+  if (!saved.crossesBladeChange || !held) return true;
   // The shave's own blade change goes with it, as long as it passes no shave on the old blade.
-  const ownLoad = saved.link?.load;
-  return (
-    ownLoad?.openedByShaveId === shaveId &&
-    ownLoad.replacedLoadId === held.load.id &&
-    held.laterShaveCount === 0
-  );
+  return isOwnChange(facts) && held.laterShaveCount === 0;
 };
 
 export const listBladeOptions = (facts: BladeFacts) => {
@@ -133,7 +135,7 @@ export const listBladeOptions = (facts: BladeFacts) => {
     saved?.id === 'saved' ? saved : undefined,
     fresh,
     getBeforeChangeOption(facts),
-    ...listMoveOptions(facts),
+    ...listUsedBladeOptions(facts),
   ];
 
   const current = keepsSavedBlade(facts) ? saved : same;
@@ -144,8 +146,8 @@ export const listBladeOptions = (facts: BladeFacts) => {
   return {
     options: options.filter((option) => option !== undefined),
     proposed: proposed ?? NO_BLADE_OPTION,
-    /** The shaves that a fresh blade could take along from the one that it replaces. */
-    laterShaveCount: facts.held?.laterShaveCount ?? 0,
+    replaceable: getReplaceableLoad(facts),
+    savedLink: facts.saved?.link,
   };
 };
 

@@ -1,7 +1,6 @@
 import type { Area, Category } from '@third-pass/protocol';
 import { HARDWARE, SLOT_ORDER, SOFTWARE } from '../categories';
-import type { LocalDay } from '../local-time';
-import { shiftDay, shiftMonth, toMonth } from './calendar';
+import { shiftDay, shiftMonth, toMonth, type LocalDay } from '../local-time';
 
 export const PERIODS = ['last30Days', 'last12Months', 'allTime'] as const;
 

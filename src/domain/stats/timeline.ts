@@ -1,6 +1,5 @@
 import { monthsInYear } from 'date-fns/constants';
 import { createRange } from '../../utils/collections';
-import type { LocalDay } from '../local-time';
 import {
   getLastDayOfWeek,
   shiftDay,
@@ -8,7 +7,8 @@ import {
   toMonth,
   toYear,
   type LocalMonth,
-} from './calendar';
+  type LocalDay,
+} from '../local-time';
 import { getFirstDay, type StatsFilter } from './filter';
 import { sumBy } from './sum-by';
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { MonthCalendar, Section, ShaveList, Text } from '../../components';
 import type { HistoryFilter } from '../../db/shaves/history-queries';
-import type { LocalDay } from '../../domain/local-time';
+import { toMonth, type LocalDay } from '../../domain/local-time';
 import { useQuery, useToday } from '../../hooks';
 import { shaveEndpoints } from '../../store/shaves';
 import { formatCount, formatDate } from '../../utils/format';
@@ -14,7 +14,7 @@ type Props = {
 
 export const CalendarView = ({ filter, selectedDay, onSelectDay }: Props) => {
   const today = useToday();
-  const [month, setMonth] = useState((selectedDay ?? today).slice(0, 7));
+  const [month, setMonth] = useState(toMonth(selectedDay ?? today));
   const { data: shaveCounts = {} } = useQuery(shaveEndpoints.countShavesByDay, {
     ...filter,
     period: month,

@@ -4,6 +4,7 @@ import { requireCapability } from '../../store/premium';
 import { shaveEndpoints } from '../../store/shaves';
 import { FeedSection } from './feed/FeedSection';
 import { FirstSteps } from './FirstSteps';
+import { FreeShavesNote } from './FreeShavesNote';
 import { LoadedBlades } from './LoadedBlades';
 import { ReminderBanners } from './ReminderBanners';
 import { TopShaveSection } from './TopShaveSection';
@@ -30,9 +31,10 @@ export const Home = () => {
       ]}
     >
       <QueryBoundary query={query}>
-        {({ blades, topShave, firstSteps }) => (
+        {({ blades, topShave, firstSteps, shaveCount }) => (
           <>
             <ReminderBanners dueBlades={blades.due} />
+            <FreeShavesNote shaveCount={shaveCount} />
             {firstSteps && <FirstSteps {...firstSteps} hasBlade={blades.recent.length > 0} />}
             {(!firstSteps || blades.recent.length > 0) && <LoadedBlades {...blades} />}
             {!firstSteps && <TopShaveSection topShave={topShave} />}

@@ -3,7 +3,7 @@ import type { BladeItemUsage } from '../../db/blades/blade-queries';
 import type { ItemDetailData } from '../../db/items/item-detail';
 import { useAppSelector } from '../../hooks';
 import { selectDefaultThreshold } from '../../store/settings';
-import { formatCount } from '../../utils/format';
+import { formatAverage, formatCount } from '../../utils/format';
 
 type Props = { item: ItemDetailData['item']; usage: BladeItemUsage };
 
@@ -22,7 +22,7 @@ export const BladeUsage = ({
         />
         <DetailRow label="Used up" value={formatCount(usedUpCount, 'blade')} />
         {averageUses !== null && (
-          <DetailRow label="Uses per blade" value={averageUses.toFixed(1)} />
+          <DetailRow label="Uses per blade" value={formatAverage(averageUses)} />
         )}
         {stockLeft !== null && (
           <DetailRow label="In stock" value={formatCount(stockLeft, 'blade')} />

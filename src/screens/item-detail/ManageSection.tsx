@@ -2,8 +2,9 @@ import { useState } from 'react';
 import { Button, Dialog, Section } from '../../components';
 import type { ItemDetailData } from '../../db/items/item-detail';
 import { formatItemName } from '../../domain/items';
-import { useUndoableAction } from '../../hooks';
+import { useAction, useAppDispatch } from '../../hooks';
 import { denEndpoints } from '../../store/den';
+import { showToast } from '../../store/toasts';
 import { DeleteDialog } from './DeleteDialog';
 
 type Props = { detail: ItemDetailData; onArchive(): void };
@@ -15,12 +16,15 @@ const describeMove = ({ item, matches }: ItemDetailData) => {
 };
 
 export const ManageSection = ({ detail, onArchive }: Props) => {
-  const moveToAdditionalCare = useUndoableAction(denEndpoints.moveToAdditionalCare);
+  const dispatch = useAppDispatch();
+  const moveToAdditionalCare = useAction(denEndpoints.moveToAdditionalCare);
   const [dialog, setDialog] = useState<'move' | 'delete' | null>(null);
   const closeDialog = () => setDialog(null);
 
   const moveItem = async () => {
-    if (await moveToAdditionalCare(detail.item.id, 'Moved to Additional Cares')) closeDialog();
+    if (!(await moveToAdditionalCare(detail.item.id))) return;
+    closeDialog();
+    dispatch(showToast('Moved to Additional Cares'));
   };
 
   const archiveInstead = () => {

@@ -72,7 +72,7 @@ export const ItemForm = ({ params, stored }: Props) => {
       actions={[{ label: 'Save', variant: 'primary', onPress: submitForm }]}
     >
       <View className="gap-gutter pt-3">
-        <CategoryField control={control} isFixed={stored?.isUsed ?? false} />
+        <CategoryField form={form} isFixed={stored?.isUsed ?? false} />
         <FormTextField
           control={control}
           name="brand"

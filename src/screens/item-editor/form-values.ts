@@ -1,5 +1,5 @@
 import type { Category } from '@third-pass/protocol';
-import type { Control } from 'react-hook-form';
+import type { UseFormReturn } from 'react-hook-form';
 import type { ItemDetailData } from '../../db/items/item-detail';
 import type { ItemInput } from '../../db/items/save-item';
 import { hasField } from '../../domain/item-fields';
@@ -7,7 +7,8 @@ import { createBlankItem } from '../../domain/items';
 import { assignSlots } from '../../domain/shaves';
 import type { ItemFormValues, ParsedItemForm } from '../../validation/item-form';
 
-export type ItemControl = Control<ItemFormValues, unknown, ParsedItemForm>;
+export type ItemFormApi = UseFormReturn<ItemFormValues, unknown, ParsedItemForm>;
+export type ItemControl = ItemFormApi['control'];
 
 export const toFormValues = (
   id: string,
@@ -41,7 +42,7 @@ export const toItemInput = (
 ): ItemInput => {
   const { category } = fields;
   // Values entered under another category are hidden by now, so they are dropped.
-  const drops = (field: Parameters<typeof hasField>[1]) =>
+  const shouldClear = (field: Parameters<typeof hasField>[1]) =>
     category !== stored?.item.category && !hasField(category, field);
   return {
     ...fields,
@@ -50,9 +51,9 @@ export const toItemInput = (
     tags: newTag ? [...tags, newTag] : tags,
     matchIds: matches.map(({ id }) => id),
     ...(stockCount !== (stored?.bladeUsage?.stockLeft ?? null) && { stockCount }),
-    ...(drops('material') && { material: null }),
-    ...(drops('aggression') && { aggression: null }),
-    ...(drops('bladeLife') && { bladeThreshold: null, stockCount: null }),
-    ...(drops('scent') && { scentCategory: null, tags: [] }),
+    ...(shouldClear('material') && { material: null }),
+    ...(shouldClear('aggression') && { aggression: null }),
+    ...(shouldClear('bladeLife') && { bladeThreshold: null, stockCount: null }),
+    ...(shouldClear('scent') && { scentCategory: null, tags: [] }),
   };
 };

@@ -3,6 +3,7 @@ import { useController, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { Card, Checkbox, Chip, ItemPicker, QueryBoundary } from '../../components';
 import type { ItemSummary } from '../../db/summaries';
+import { describeBladeChange } from '../../domain/blades/describe-change';
 import { fitsRazor, takesBlade } from '../../domain/blades/formats';
 import { NO_BLADE_OPTION, type BladeOption } from '../../domain/blades/options';
 import { assignSlots, findSlotItem } from '../../domain/shaves';
@@ -62,16 +63,17 @@ export const BladeField = ({
   return (
     <QueryBoundary query={query}>
       {(bladeOptions) => {
-        const { options, laterShaveCount } = bladeOptions;
+        const { options, replaceable } = bladeOptions;
+        const laterShaveCount = replaceable?.laterShaveCount ?? 0;
         const selected = getSelectedOption(bladeOptions, blade);
         // A repeated shave whose blade is already in the razor has no need of one from elsewhere.
         const hidesMoves = blade.isUnconfirmed && selected.id === 'same';
-        const chips = options.filter(({ choice }) => !(hidesMoves && choice.kind === 'move'));
+        const chips = options.filter(({ isElsewhere }) => !(hidesMoves && isElsewhere));
         return (
           <Card outline={isDueBeforeShave(selected) ? 'coral' : 'rule'} className="mt-2 gap-2">
             <BladePreview
               option={selected}
-              held={options.find((option) => option.id === 'same')}
+              change={describeBladeChange(selected, bladeOptions)}
               razor={razor}
             />
             <View className="flex-row flex-wrap gap-2">
@@ -81,7 +83,7 @@ export const BladeField = ({
                   className="max-w-full px-3"
                   role="radio"
                   label={option.label}
-                  uppercase={option.choice.kind !== 'move'}
+                  uppercase={!option.isElsewhere}
                   selected={option.id === selected.id}
                   onPress={() => selectOption(option)}
                 />
@@ -100,14 +102,14 @@ export const BladeField = ({
                 onPress={() => setIsPickerOpen(true)}
               />
             </View>
-            {selected.choice.kind === 'fresh' && laterShaveCount > 0 && (
+            {'takesLaterShaves' in selected.choice && laterShaveCount > 0 && (
               <Checkbox
                 label={
                   laterShaveCount === 1
                     ? 'The later shave used this blade too'
                     : `The ${laterShaveCount} later shaves used this blade too`
                 }
-                checked={selected.choice.takesLaterShaves}
+                checked={selected.choice.takesLaterShaves === true}
                 onChange={(takesLaterShaves) => setBlade({ ...blade, takesLaterShaves })}
               />
             )}

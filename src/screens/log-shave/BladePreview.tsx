@@ -5,7 +5,7 @@ import { formatReminderTitle } from '../../domain/blades/reminders';
 import { getWear, isDue } from '../../domain/blades/wear';
 import type { PickedItem } from '../../validation/picked-item';
 
-type Props = { option: BladeOption; held?: BladeOption; razor?: PickedItem };
+type Props = { option: BladeOption; change: string | null; razor?: PickedItem };
 
 const getCountBeforeShave = ({ count }: BladeOption) =>
   count && { ...count, uses: count.useNumber - 1 };
@@ -16,12 +16,10 @@ export const isDueBeforeShave = (option: BladeOption) => {
 };
 
 /** What saving the form would do to the blade. */
-export const BladePreview = ({ option, held, razor }: Props) => {
-  const { item, choice } = option;
+export const BladePreview = ({ option, change, razor }: Props) => {
+  const { item } = option;
   const count = getCountBeforeShave(option);
   const tone = count ? WEAR_COLORS[getWear(count)] : 'sage';
-  const replacesAnother =
-    held && (choice.kind === 'move' || (choice.kind === 'fresh' && held.item?.id !== item?.id));
 
   return (
     <>
@@ -49,7 +47,7 @@ export const BladePreview = ({ option, held, razor }: Props) => {
         </View>
       </View>
       {razor && isDueBeforeShave(option) && <FieldError message={formatReminderTitle(razor)} />}
-      {replacesAnother && <Text tone="amber">{`${item?.name} replaces ${held.item?.name}.`}</Text>}
+      {change !== null && <Text tone="amber">{change}</Text>}
     </>
   );
 };

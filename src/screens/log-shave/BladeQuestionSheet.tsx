@@ -7,7 +7,7 @@ type Props = { question: BladeQuestion; onAnswer(option: BladeOption): void; onC
 
 export const BladeQuestionSheet = ({ question: { held, repeated }, onAnswer, onClose }: Props) => (
   <Sheet title="Which blade did you use?" onClose={onClose}>
-    <Text tone="sage">The razor holds another blade than this combination names.</Text>
+    <Text tone="sage">{`The razor holds ${held.item?.name} now, and this combination has ${repeated.item?.name}.`}</Text>
     <View>
       <MenuRow
         label={`Still ${held.item?.name} (use ${held.count?.useNumber})`}

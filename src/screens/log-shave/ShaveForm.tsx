@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useRef, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
-import type { ScrollView } from 'react-native';
+import { View, type ScrollView } from 'react-native';
 import { PhotoPreview, PhotoSourceSheet, Screen, Section, useDiscardGuard } from '../../components';
 import type { ShaveDefaults } from '../../db/shaves/shave-defaults';
 import { useAppNavigation, useServices } from '../../hooks';
@@ -26,6 +26,7 @@ export const ShaveForm = ({ title, params, defaults }: Props) => {
     ...toFormValues(params.shaveId ?? createId(), defaults),
     ...params.draft,
   }));
+  const revealedPhotoKeyRef = useRef(defaultValues.photoKey);
   const form = useForm({ resolver: zodResolver(shaveFormSchema), defaultValues });
   const {
     control,
@@ -51,6 +52,12 @@ export const ShaveForm = ({ title, params, defaults }: Props) => {
     if (errors.time ?? errors.items) scrollRef.current?.scrollTo({ y: 0, animated: false });
   }, [errors.time, errors.items]);
 
+  const revealNewPhoto = () => {
+    if (photoKey !== revealedPhotoKeyRef.current)
+      scrollRef.current?.scrollToEnd({ animated: false });
+    revealedPhotoKeyRef.current = photoKey;
+  };
+
   return (
     <Screen
       title={title}
@@ -68,16 +75,18 @@ export const ShaveForm = ({ title, params, defaults }: Props) => {
       <EquipmentFields form={form} defaults={defaults} />
       <ResultFields control={control} />
       {photoKey !== null && (
-        <Section
-          title="Photo"
-          action={{
-            label: '[Remove]',
-            accessibilityLabel: 'Remove photo',
-            onPress: () => setPhotoKey(null),
-          }}
-        >
-          <PhotoPreview photoKey={photoKey} />
-        </Section>
+        <View onLayout={revealNewPhoto}>
+          <Section
+            title="Photo"
+            action={{
+              label: '[Remove]',
+              accessibilityLabel: 'Remove photo',
+              onPress: () => setPhotoKey(null),
+            }}
+          >
+            <PhotoPreview photoKey={photoKey} />
+          </Section>
+        </View>
       )}
       {isPhotoSheetOpen && (
         <PhotoSourceSheet

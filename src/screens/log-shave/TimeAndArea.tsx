@@ -26,14 +26,14 @@ export const TimeAndArea = ({ control }: Props) => {
 
   return (
     <View className="gap-1 pt-3">
-      <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+      <View className="flex-row flex-wrap items-center justify-between">
         <Touchable
           aria-label={`Date and time: ${label}`}
-          className="-ml-1 flex-row items-center gap-1"
+          className="-ml-1 flex-row items-center"
           onPress={() => setIsSheetOpen(true)}
         >
           <Icon name="next" size={18} />
-          <Text size="name">{label}</Text>
+          <Text size="action">{label}</Text>
         </Touchable>
         <ChoiceGroup
           label="Area"

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { MonthCalendar, Sheet, TimeField } from '../../components';
-import { toLocalDay, toLocalTime } from '../../domain/local-time';
+import { toLocalDay, toLocalTime, toMonth } from '../../domain/local-time';
 import type { ShaveTime } from '../../domain/shaves';
 import { useServices } from '../../hooks';
 import { moveShaveTime } from '../../services/clock/clock';
@@ -16,7 +16,7 @@ export const TimeSheet = ({ initialTime, onChange, onClose }: Props) => {
   });
   const [day, setDay] = useState(initial.day);
   const [time, setTime] = useState(initial.time);
-  const [month, setMonth] = useState(day.slice(0, 7));
+  const [month, setMonth] = useState(toMonth(day));
 
   const confirmTime = () => {
     // An unchanged time keeps its seconds, which can decide on which side of a blade change it lies.

@@ -45,6 +45,6 @@ export const getSelectedOption = (
   { optionId, takesLaterShaves }: ShaveFormValues['blade'],
 ) => {
   const option = [...options, NO_BLADE_OPTION].find(({ id }) => id === optionId) ?? proposed;
-  if (option.choice.kind !== 'fresh' || takesLaterShaves === null) return option;
+  if (!('takesLaterShaves' in option.choice) || takesLaterShaves === null) return option;
   return { ...option, choice: { ...option.choice, takesLaterShaves } };
 };

@@ -39,7 +39,7 @@ export const useSaveShave = (form: ShaveFormApi, { isEdit, onSaved }: Options) =
     const input = { ...values, items, setting: setting || null, blade: selected.choice };
     const endpoint = isEdit ? shaveEndpoints.editShave : shaveEndpoints.logShave;
     const outcome = await dispatch(endpoint.initiate(input, { track: false })).unwrap();
-    confirmChange(describeSavedShave(outcome.result), outcome);
+    confirmChange(isEdit ? 'Changes saved' : describeSavedShave(outcome.result), outcome);
     onSaved();
   };
 

@@ -7,8 +7,8 @@ export const NotificationPrompt = () => {
   const dispatch = useAppDispatch();
   const { runTask } = useTask();
   const { data: status } = useQuery(reminderEndpoints.getReminderStatus);
-  const answerPrompt = (wantsNotifications: boolean) =>
-    runTask(() => dispatch(answerPermissionPrompt(wantsNotifications)));
+  const answerPrompt = (isAccepted: boolean) =>
+    runTask(() => dispatch(answerPermissionPrompt(isAccepted)));
 
   if (!status?.shouldAskPermission) return null;
   return (

@@ -5,12 +5,12 @@ import { ItemPicker, Screen, Text } from '../../components';
 import type { Roll } from '../../db/shaves/roll-shave';
 import type { ItemSummary } from '../../db/summaries';
 import { getCategoryNoun, SLOT_ORDER } from '../../domain/categories';
-import type { Locks } from '../../domain/randomize';
 import { useAction, useAppNavigation } from '../../hooks';
 import { toDraftWithItems } from '../../navigation/shave-drafts';
 import { shaveEndpoints } from '../../store/shaves';
 import { PROPOSED_BLADE } from '../../validation/shave-form';
 import { RollSlot } from './RollSlot';
+import { useLocks } from './useLocks';
 
 type Props = { slots: Category[] };
 
@@ -24,17 +24,17 @@ const describeRoll = (roll: Roll | null) => {
 export const RollForm = ({ slots }: Props) => {
   const navigation = useAppNavigation();
   const rollShave = useAction(shaveEndpoints.rollShave);
-  const [locks, setLocks] = useState<Locks<ItemSummary>>({});
+  const { locks, setLock } = useLocks();
   const [roll, setRoll] = useState<Roll | null>(null);
   const [pickerSlot, setPickerSlot] = useState<Category | null>(null);
 
   const getRolledItem = (slot: Category) =>
     roll?.items.find(({ category }) => category === slot) ?? null;
   const toggleLock = (slot: Category) =>
-    setLocks({ ...locks, [slot]: locks[slot] === undefined ? getRolledItem(slot) : undefined });
+    setLock(slot, locks[slot] === undefined ? getRolledItem(slot) : undefined);
 
   const lockTo = (slot: Category, item: ItemSummary | null) => {
-    setLocks({ ...locks, [slot]: item });
+    setLock(slot, item);
     // The roll on screen no longer honours the locks.
     setRoll(null);
     setPickerSlot(null);

@@ -1,8 +1,7 @@
 import { View } from 'react-native';
 import { Card, Label, Text } from '../../components';
 import type { Totals } from '../../db/stats';
-import { formatNumber } from '../../utils/format';
-import { formatAverage } from './labels';
+import { formatAverage, formatNumber } from '../../utils/format';
 
 type Props = { totals: Totals };
 

@@ -15,8 +15,3 @@ export const getScopeLabel = (scope: ItemScope) => {
   if (scope === 'hardware') return 'Hardware';
   return scope === 'software' ? 'Software' : CATEGORY_LABELS[scope].plural;
 };
-
-export const roundToTenth = (value: number) => Math.round(value * 10) / 10;
-
-/** One decimal place. `toFixed` alone rounds 4.35 down, since its binary value is slightly less. */
-export const formatAverage = (average: number) => roundToTenth(average).toFixed(1);

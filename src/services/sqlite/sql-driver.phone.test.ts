@@ -34,3 +34,9 @@ test('a constraint error is not masked by the failed finalize', async () => {
     message: expect.stringContaining('UNIQUE'),
   });
 });
+
+test('a statement that failed can run again', async () => {
+  await driver.executeStatement(INSERT, ['Tabac', 1, null]).catch(() => {});
+  await driver.executeStatement(INSERT, ['Cade', 1, null]);
+  expect(await driver.executeStatement('select count(*) from soaps', [])).toEqual([[2]]);
+});

@@ -1,3 +1,4 @@
 export { photoEndpoints } from './photo-endpoints';
 export { saveImageToLibrary, savePhotoToLibrary } from './save-to-library';
-export { deleteUnreferencedPhotos, pickPhoto, takeInterruptedForm } from './pick-photo';
+export { deleteUnreferencedPhotos } from './delete-unreferenced';
+export { pickPhoto, takeInterruptedForm } from './pick-photo';

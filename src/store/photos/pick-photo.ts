@@ -1,5 +1,4 @@
 import { z } from 'zod';
-import { listReferencedPhotoKeys } from '../../db/photo-keys';
 import type { FormRoute } from '../../navigation/routes';
 import { defineStoredValue } from '../../services/key-value/key-value';
 import type { PhotoSource, PickResult } from '../../services/photo-picker/photo-picker';
@@ -7,7 +6,10 @@ import type { Services } from '../../services/services';
 import type { AppThunk } from '../types';
 
 // Android may destroy the app while the camera is open, so the form is stored for that time.
-const interruptedForm = defineStoredValue('interruptedForm', z.custom<FormRoute>().optional());
+export const interruptedForm = defineStoredValue(
+  'interruptedForm',
+  z.custom<FormRoute>().optional(),
+);
 
 const storePick = async ({ createId, photoFiles }: Services, result: PickResult) => {
   if (result.status !== 'picked') return result;
@@ -41,17 +43,4 @@ export const takeInterruptedForm =
       services.system.logError(error);
     }
     return form;
-  };
-
-/** Runs at start-up only: later, an open form or an Undo toast may still need an unreferenced file. */
-export const deleteUnreferencedPhotos =
-  (): AppThunk<Promise<void>> =>
-  async (_dispatch, _getState, { core, services: { keyValue, photoFiles } }) => {
-    if (interruptedForm.read(keyValue)) return;
-    const storedKeys = await photoFiles.listPhotoKeys();
-    if (storedKeys.length === 0) return;
-    const referencedKeys = new Set(await core.runQuery(listReferencedPhotoKeys, undefined));
-    for (const key of storedKeys) {
-      if (!referencedKeys.has(key)) await photoFiles.deletePhoto(key);
-    }
   };

@@ -17,10 +17,10 @@ export const changeNotificationPermission =
   };
 
 export const answerPermissionPrompt =
-  (wantsNotifications: boolean): AppThunk<Promise<void>> =>
+  (isAccepted: boolean): AppThunk<Promise<void>> =>
   async (dispatch) => {
     try {
-      if (wantsNotifications) await dispatch(changeNotificationPermission());
+      if (isAccepted) await dispatch(changeNotificationPermission());
     } finally {
       dispatch(updateSettings({ hasSeenNotificationPrompt: true }));
       dispatch(promptAnswered());

@@ -1,6 +1,6 @@
 import { hasLoadedBlade } from '../../db/blades/blade-queries';
 import { api, toQueryFn } from '../api';
-import { undeliveredPieceIds } from './undelivered';
+import { undeliveredPieceIds } from './stored-values';
 
 export const reminderEndpoints = api.injectEndpoints({
   endpoints: (build) => ({

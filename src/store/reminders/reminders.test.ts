@@ -88,6 +88,15 @@ test('the repeat is scheduled once, for the next occurrence of its time', async 
   ]);
 });
 
+test('the repeat is scheduled again when a blade change is undone', async () => {
+  await app.store.dispatch(setRepeatTime('06:30'));
+  await logShave();
+  await runAction(bladeEndpoints.undoLoad, (await loadFreshBlade()).load.id);
+  expect(listSent().filter(({ isWithdrawn }) => !isWithdrawn)).toMatchObject([
+    { deliverAt: Date.parse('2027-01-09T06:30Z') },
+  ]);
+});
+
 test('turning the repeat off withdraws only the repeat', async () => {
   await logShave();
   await app.store.dispatch(setRepeatTime('06:30'));

@@ -1,4 +1,4 @@
 export { startSync } from './start-sync';
 export { mergeDenIntoAccount, replaceDenWithAccount, syncNow } from './sync-actions';
 export { syncEndpoints } from './sync-endpoints';
-export { selectSync, type SyncState } from './sync-slice';
+export { selectSync } from './sync-slice';

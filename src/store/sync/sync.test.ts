@@ -164,7 +164,7 @@ test('a downloaded photo replaces its placeholder', async () => {
   expect(otherPhone.select(photoEndpoints.getPhotoUri.select(imageKey)).data).toContain(imageKey);
 });
 
-test('case 26: a sync that brings a blade to its threshold makes it due without a notification', async () => {
+test('a sync that brings a blade to its threshold makes it due without a notification', async () => {
   const razor = await phone.addItem('R', 'razor');
   const blade = await phone.addItem('A', 'blade', { bladeThreshold: 1 });
   const loadInput = { razorId: razor.id, bladeId: blade.id };

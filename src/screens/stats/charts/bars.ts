@@ -2,8 +2,7 @@ import type { UseRange } from '../../../domain/stats/rating-curve';
 import { getAverageRating, hasEnoughRatings } from '../../../domain/stats/ratings';
 import type { MonthCount, WeekCount, YearCount } from '../../../domain/stats/timeline';
 import type { Color } from '../../../theme/tokens';
-import { formatCount, formatDate } from '../../../utils/format';
-import { formatAverage } from '../labels';
+import { formatAverage, formatCount, formatDate } from '../../../utils/format';
 
 export type Bar = {
   value: number;

@@ -1,9 +1,8 @@
-import { FONT_SIZES } from '../../../theme/tokens';
+import { FONT_SIZES, MAX_FONT_SCALE } from '../../../theme/tokens';
 import type { Bar } from './bars';
 
 /** VT323 is monospaced at 0.4 em, so a label's width follows from its length. */
 const CHARACTER_WIDTH = FONT_SIZES.small * 0.4;
-const MAX_FONT_SCALE = 2;
 const MIN_LABEL_GAP = 6;
 /** Keeps a lone bar from filling the chart's width. */
 const MIN_COLUMN_COUNT = 3;

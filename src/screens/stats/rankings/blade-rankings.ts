@@ -1,8 +1,7 @@
 import type { BladeLife, Pairing } from '../../../db/stats';
 import { formatItemName } from '../../../domain/items';
 import { MIN_RATED_SHAVES } from '../../../domain/stats/ratings';
-import { formatCount, formatNumber, joinDetails } from '../../../utils/format';
-import { roundToTenth } from '../labels';
+import { formatCount, formatNumber, joinDetails, roundToTenth } from '../../../utils/format';
 import { describeAverageRating, type Ranking } from './ranking';
 
 export const BLADE_LIFE: Ranking<BladeLife> = {

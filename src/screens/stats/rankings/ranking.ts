@@ -1,5 +1,5 @@
 import type { LocalDay } from '../../../domain/local-time';
-import { formatAverage } from '../labels';
+import { formatAverage } from '../../../utils/format';
 
 export type RowContent = {
   /** The item that the row opens. */

@@ -6,3 +6,9 @@ export const undeliveredPieceIds = defineStoredValue(
   'undeliveredReminders',
   z.array(z.string()).default([]),
 );
+
+/** A plan outlasts its notification, so that undoing a blade change brings the repeat back. */
+export const repeatPlans = defineStoredValue(
+  'repeatPlans',
+  z.array(z.object({ pieceId: z.string(), deliverAt: z.number() })).default([]),
+);
