@@ -2,8 +2,17 @@ import type { BladeLoadRecord } from '@third-pass/protocol';
 import type { Transaction } from '../context';
 import { readLedger } from '../derived/read-ledgers';
 import { recomputeDerived } from '../derived/recompute-derived';
-import { deleteRecord, updateRecord } from '../records';
+import { deleteRecord, readRecord, updateRecord } from '../records';
 import { findNextLoad, findResumableLoad } from './find-loads';
+
+/** A blade returns to the razor that it was moved from only if that is still active and unused since. */
+const canReopen = async (tx: Transaction, source: BladeLoadRecord) => {
+  const razor = await readRecord(tx, 'item', source.razorId);
+  const isActive = razor.status === 'active' && razor.deletedAt === null;
+  return (
+    source.endReason === 'moved' && isActive && !(await findNextLoad(tx, razor.id, source.loadedAt))
+  );
+};
 
 /**
  * Deletes a load that no shave and no later load builds on, and reverses what opening it did.
@@ -27,10 +36,7 @@ export const retractLoad = async (tx: Transaction, load: BladeLoadRecord) => {
   const source = loads.at(-2);
   if (source) {
     const { threshold, remindersOff } = load;
-    const returnsToSource =
-      wasOpen &&
-      source.endReason === 'moved' &&
-      !(await findNextLoad(tx, source.razorId, source.loadedAt));
+    const returnsToSource = wasOpen && (await canReopen(tx, source));
     const end = returnsToSource
       ? { removedAt: null, endReason: null }
       : { endReason: load.endReason ?? source.endReason };
