@@ -18,7 +18,8 @@ export const refetchRecords = () => api.util.invalidateTags(['records']);
 
 /** Refetches the visible queries and tells background tasks that records were committed. */
 export const announceRecordsChanged = (dispatch: Dispatch, source: 'local' | 'sync') => {
-  dispatch(refetchRecords());
+  // By the next task a form that saved has closed, so its queries do not delay the screen behind it.
+  setTimeout(() => dispatch(refetchRecords()), 0);
   dispatch(recordsChanged({ source }));
 };
 

@@ -1,10 +1,7 @@
 import type { AppThunk } from './types';
 
 type QueryEndpoint<Input, Result> = {
-  initiate(
-    input: Input,
-    options: { subscribe: boolean; forceRefetch: boolean },
-  ): AppThunk<{ unwrap(): Promise<Result> }>;
+  initiate(input: Input, options: { subscribe: boolean }): AppThunk<{ unwrap(): Promise<Result> }>;
 };
 
 /** Reads a query once, for an event handler that cannot wait for the next render. */
@@ -14,4 +11,4 @@ export const readQuery =
     input: NoInfer<Input>,
   ): AppThunk<Promise<Result>> =>
   (dispatch) =>
-    dispatch(endpoint.initiate(input, { subscribe: false, forceRefetch: true })).unwrap();
+    dispatch(endpoint.initiate(input, { subscribe: false })).unwrap();

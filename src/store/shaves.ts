@@ -1,5 +1,5 @@
 import { getHome } from '../db/home';
-import { countShavesByDay, listShaveKeys } from '../db/shaves/history-queries';
+import { countShavesByDay, listHistoryRows } from '../db/shaves/history-queries';
 import { logShaveAgain } from '../db/shaves/repeat-shave';
 import { listRollSlots, rollShave } from '../db/shaves/roll-shave';
 import { deleteShave, editShave, logShave } from '../db/shaves/shave-actions';
@@ -16,7 +16,7 @@ export const shaveEndpoints = api.injectEndpoints({
     getShave: build.query(defineQuery(getShave)),
     getShaveDefaults: build.query(defineQuery(getShaveDefaults)),
     getLastSetting: build.query(defineQuery(getLastSetting)),
-    listShaveKeys: build.query(defineQuery(listShaveKeys)),
+    listHistoryRows: build.query(defineQuery(listHistoryRows)),
     listShavesById: build.query({ ...defineQuery(listShavesById), ...SHORT_LIVED }),
     countShavesByDay: build.query(defineQuery(countShavesByDay)),
     listRollSlots: build.query(defineQuery(listRollSlots)),

@@ -4,6 +4,7 @@ import type { LocalDay } from '../../domain/local-time';
 import type { QueryContext } from '../context';
 import { IS_LIVE_SHAVE, shaves } from '../schema';
 import { buildSearchCondition } from './search-condition';
+import { listShavesById } from './shave-queries';
 
 export type HistoryFilter = {
   search?: string;
@@ -48,6 +49,26 @@ export const listShaveKeys = async (
     )
     .limit(limit)
     .all();
+
+/** Rows read their shaves in pages of this size, so memory holds only the pages near the screen. */
+const SHAVES_PER_READ = 15;
+
+/** The keys, with the first page's shaves already attached so that the list opens without placeholders. */
+export const listHistoryRows = async (
+  context: QueryContext,
+  input: HistoryFilter & { limit: number },
+) => {
+  const keys = await listShaveKeys(context, input);
+  const firstIds = keys.slice(0, SHAVES_PER_READ).map(({ id }) => id);
+  const firstPage = new Map(
+    (await listShavesById(context, firstIds)).map((shave) => [shave.id, shave]),
+  );
+  return keys.map((key, index) => ({
+    ...key,
+    shave: firstPage.get(key.id),
+    pageIndex: Math.floor(index / SHAVES_PER_READ),
+  }));
+};
 
 export const countShavesByDay = async (
   context: QueryContext,
