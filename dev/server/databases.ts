@@ -3,7 +3,7 @@ import { Client, escapeIdentifier } from 'pg';
 import { describeError } from '../../server/exit-with-error';
 
 export const DEV_DATABASE_URL =
-  process.env.DATABASE_URL || 'postgres://postgres@localhost:5432/third_pass_dev';
+  process.env.DATABASE_URL || 'postgres://postgres:postgres@localhost:5432/third_pass_dev';
 
 const CONNECTION_TIMEOUT_MS = 5_000;
 const UNKNOWN_DATABASE_CODE = '3D000';

@@ -36,7 +36,13 @@ export const signIn = async (phone, email, buttonName?) => {
   const popup = await openSignInPage(phone, buttonName);
   await enterMailedCode(popup, email);
   await popup.getByRole('button', { name: 'Sign in' }).click();
-  await expect(phone.getText(`Signed in as ${email}`)).toBeVisible();
+  // With another account's den on the phone, a question opens in place of the toast.
+  await expect(
+    phone
+      .getText(`Signed in as ${email}`)
+      .or(phone.getByRole('dialog').filter({ hasText: email }))
+      .first(),
+  ).toBeVisible();
 };
 
 export const getSyncRow = (phone, status = '') =>

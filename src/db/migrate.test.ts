@@ -10,7 +10,7 @@ import { findTopShave } from './shaves/shave-queries';
 const openFixture = async () => {
   const driver = openBetterSqliteDriver();
   await driver.executeScript(
-    readFileSync(`${__dirname}/../../test/fixtures/app-format-1.sql`, 'utf8'),
+    readFileSync(`${__dirname}/../../test/fixtures/first-release-app.sql`, 'utf8'),
   );
   return { ...driver, close: async () => {} };
 };
