@@ -1,4 +1,4 @@
-import { and, avg, count, eq, gt, gte, ne, notInArray } from 'drizzle-orm';
+import { and, avg, count, desc, eq, gt, gte, ne, notInArray } from 'drizzle-orm';
 import type { QueryContext } from '../context';
 import { readRecord } from '../records';
 import { bladePieces, IS_LIVE_ITEM, items } from '../schema';
@@ -19,7 +19,15 @@ export const listDueBlades = (context: QueryContext) => listBladeSummaries(conte
 
 export const getHomeBlades = async (context: QueryContext) => ({
   recent: await listBladeSummaries(context, IS_LOADED, HOME_BLADE_COUNT),
-  due: await listDueBlades(context),
+  due: await context.db
+    .select({
+      pieceId: bladePieces.id,
+      razor: { id: items.id, brand: items.brand, name: items.name },
+    })
+    .from(bladePieces)
+    .innerJoin(items, eq(items.id, bladePieces.razorId))
+    .where(IS_DUE)
+    .orderBy(desc(items.lastUsedAt)),
 });
 
 /** Every blade that is in a razor or set aside. */

@@ -1,5 +1,5 @@
 import { Icon, Text, Touchable } from '../../components';
-import type { BladeSummary } from '../../db/blades/blade-summary';
+import type { HomeData } from '../../db/home';
 import { formatReminderTitle } from '../../domain/blades/reminders';
 import { useAppNavigation, useQuery } from '../../hooks';
 import { reminderEndpoints } from '../../store/reminders';
@@ -7,7 +7,7 @@ import { reminderEndpoints } from '../../store/reminders';
 /** More would push the rest of Home off the screen. The list below counts the others. */
 const MAX_BANNERS = 3;
 
-type Props = { dueBlades: BladeSummary[] };
+type Props = { dueBlades: HomeData['blades']['due'] };
 
 /** The reminders that could not be delivered as notifications. */
 export const ReminderBanners = ({ dueBlades }: Props) => {

@@ -8,16 +8,17 @@ export const reconcileReminders =
   (): AppThunk<Promise<void>> =>
   async (_dispatch, _getState, { core, services: { notifications, keyValue, clock } }) => {
     const staleIds = new Set(await notifications.listActiveIds());
-    const dueBlades = await core.runQuery(listDueBlades, undefined);
-
     const undelivered = undeliveredPieceIds.read(keyValue);
+    const plans = repeatPlans.read(keyValue).filter(({ deliverAt }) => deliverAt > clock.now());
+    if (staleIds.size + undelivered.length + plans.length === 0) return;
+
+    const dueBlades = await core.runQuery(listDueBlades, undefined);
     const stillUndelivered = undelivered.filter((id) =>
       dueBlades.some(({ pieceId }) => pieceId === id),
     );
     if (stillUndelivered.length < undelivered.length)
       undeliveredPieceIds.write(keyValue, stillUndelivered);
 
-    const plans = repeatPlans.read(keyValue).filter(({ deliverAt }) => deliverAt > clock.now());
     for (const blade of dueBlades) {
       const repeat = buildNotification('repeat', blade);
       const plan = plans.find(({ pieceId }) => pieceId === blade.pieceId);
