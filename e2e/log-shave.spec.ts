@@ -128,3 +128,25 @@ test("a razor's plate is remembered for its next shave", async ({ phone }) => {
   await openShave(phone);
   await expect(phone.getByRole('button', 'Razor: Rockwell 6S • Plate 4')).toBeVisible();
 });
+
+test('the second tap of a double tap does not reach the screen that the first one opened', async ({
+  phone,
+}) => {
+  await phone.page.clock.install();
+  await phone.openApp({ records: buildLoadedDen({ uses: 1 }) });
+  await startShave(phone);
+  const { x, y } = await phone.getByRole('button', 'Save shave').boundingBox();
+  await phone.page.clock.pauseAt(Date.now() + 60_000);
+  await phone.getByRole('button', 'Back').dispatchEvent('click');
+  await expect(phone.getByRole('button', 'Log a shave')).toBeVisible();
+
+  await phone.page.mouse.click(x + 100, y + 20);
+  await phone.page.clock.resume();
+  await phone.tapButton('All razors');
+  await expect(phone.getByRole('heading', 'Razors')).toBeVisible();
+});
+
+test('Home tells a free user when the shave limit is near', async ({ phone }) => {
+  await phone.openApp({ records: buildLoadedDen({ uses: 7 }) });
+  await expect(phone.getText('1 free shave left')).toBeVisible();
+});

@@ -5,7 +5,7 @@ import { generateDen } from './generate-den';
 import { generateLog } from './generate-log';
 import { createSampler } from './sampler';
 
-export const SAMPLE_SIZES = {
+const SAMPLE_SIZES = {
   small: { itemCount: CATALOG.length, shaveCount: 20, dayCount: 28 },
   sample: { itemCount: CATALOG.length, shaveCount: 280, dayCount: 400 },
   usual: { itemCount: 200, shaveCount: 2_000, dayCount: 2_400 },

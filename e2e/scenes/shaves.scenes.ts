@@ -50,7 +50,7 @@ export const SCENES = {
   'log-empty': createTapScene(getEmpty, 'Pick at least one item', 'Log a shave', 'Save shave'),
   'log-full': async (phone) => {
     await phone.openApp(SAMPLE);
-    await startShave(phone, 'Merkur 34C', 'Semogue 830', 'Barrister and Mann Seville');
+    await startShave(phone, 'Rockwell 6S', 'Semogue 830', 'Barrister and Mann Seville');
     await phone.tapRadio('5 stars');
     await expect(phone.getByRole('radio', 'Same blade')).toBeVisible();
   },

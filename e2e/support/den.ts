@@ -13,7 +13,7 @@ export const feather = buildItem('blade', 'Feather');
 export const omega = buildItem('brush', 'Omega');
 export const tabac = buildItem('soap', 'Tabac');
 export const seville = buildItem('soap', 'Seville');
-export const sevilleSplash = buildItem('splash', 'Seville');
+const sevilleSplash = buildItem('splash', 'Seville');
 export const vetiver = buildItem('fragrance', 'Vetiver');
 
 export const DEN = {

@@ -2,7 +2,7 @@ import type { Category, Format } from '@third-pass/protocol';
 import { fitsRazor, takesBlade } from './blades/formats';
 import { SLOT_ORDER } from './categories';
 
-export const MAX_ROLL_ATTEMPTS = 20;
+const MAX_ROLL_ATTEMPTS = 20;
 
 type Drawable = { id: string; category: Category; format: Format | null };
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useQuery, type QueryEndpoint } from './useQuery';
 
-export const FIRST_PAGE_SIZE = 30;
+const FIRST_PAGE_SIZE = 30;
 
 /**
  * A list query whose `limit` doubles on `loadMore`. The whole list is one query, so after an edit it

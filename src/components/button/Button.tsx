@@ -4,9 +4,9 @@ import { Touchable } from '../touchable/Touchable';
 
 const VARIANTS = {
   primary: { className: 'border-mint bg-mint px-1', tone: 'ground' },
-  outline: { className: 'border-mint px-3', tone: 'mint' },
-  danger: { className: 'border-coral px-3', tone: 'coral' },
-  plain: { className: 'border-transparent px-3', tone: 'mint' },
+  outline: { className: 'border-mint px-2.5', tone: 'mint' },
+  danger: { className: 'border-coral px-2.5', tone: 'coral' },
+  plain: { className: 'border-transparent px-2.5', tone: 'mint' },
 } as const;
 
 export type ButtonProps = {

@@ -32,7 +32,7 @@ export const ChoiceGroup = <Value extends string | number>({
         label={getLabel(option)}
         selected={option === value}
         uppercase
-        className={fill ? 'grow px-1' : undefined}
+        className={fill ? 'grow px-0.5' : undefined}
         onPress={() => onChange(option)}
       />
     ))}

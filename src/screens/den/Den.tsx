@@ -72,13 +72,16 @@ export const Den = () => {
           {isSearching ? (
             <Label>All categories</Label>
           ) : (
-            <ChoiceGroup
-              label="Status"
-              options={ITEM_STATUSES}
-              value={status}
-              getLabel={(option) => STATUS_LABELS[option]}
-              onChange={setStatus}
-            />
+            <View className="grow-[0.5]">
+              <ChoiceGroup
+                fill
+                label="Status"
+                options={ITEM_STATUSES}
+                value={status}
+                getLabel={(option) => STATUS_LABELS[option]}
+                onChange={setStatus}
+              />
+            </View>
           )}
           <ChoiceButton
             label="Sort"

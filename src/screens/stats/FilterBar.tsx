@@ -13,7 +13,7 @@ type Props = { value: FilterChoice; onChange(value: FilterChoice): void };
 export const FilterBar = ({ value, onChange }: Props) => {
   const [isChoosingArea, setIsChoosingArea] = useState(false);
   return (
-    <View className="flex-row items-start gap-1 pt-3">
+    <View className="flex-row items-start pt-3">
       <View className="shrink grow-[4]">
         <ChoiceGroup
           label="Period"
@@ -30,7 +30,7 @@ export const FilterBar = ({ value, onChange }: Props) => {
         onPress={() => setIsChoosingArea(true)}
       >
         <Label>Area</Label>
-        <Text tone="mint" uppercase className="min-w-control text-right">
+        <Text tone="mint" uppercase className="text-right">
           [{value.area ? AREA_LABELS[value.area] : 'All'}]
         </Text>
       </Touchable>

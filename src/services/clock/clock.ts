@@ -13,7 +13,7 @@ export const getLocalDay = (clock: Clock, instant = clock.now()) =>
   toLocalDay(instant, clock.getUtcOffsetMinutes(instant));
 
 /** The instant at which the phone's time zone shows `time` (HH:mm) on `day`. */
-export const getLocalInstant = (clock: Clock, day: LocalDay, time: string) => {
+const getLocalInstant = (clock: Clock, day: LocalDay, time: string) => {
   // The offset depends on the instant, so an estimate comes first. It matters near a clock change.
   const estimate = toInstant(day, time, clock.getUtcOffsetMinutes(toInstant(day, time, 0)));
   return toInstant(day, time, clock.getUtcOffsetMinutes(estimate));
