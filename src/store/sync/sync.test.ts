@@ -178,7 +178,7 @@ test('a sync that brings a blade to its threshold makes it due without a notific
   await syncPhoneNow(otherPhone);
 
   const { blades } = await otherPhone.callEndpoint(shaveEndpoints.getHome);
-  expect(blades.due).toMatchObject([{ razor: { name: 'R' }, uses: 1 }]);
+  expect(blades).toMatchObject({ due: [{ razor: { name: 'R' } }], recent: [{ uses: 1 }] });
   expect(phone.services.device.getState().notifications).toHaveLength(1);
   expect(otherPhone.services.device.getState().notifications).toEqual([]);
 });
