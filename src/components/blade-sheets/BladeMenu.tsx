@@ -25,7 +25,7 @@ export const BladeMenu = ({ blade, linksToRazor, onOpenSheet, onClose }: Props) 
   const { pieceId, razor, item, uses } = blade;
   const isLoaded = blade.state === 'loaded';
 
-  const closeThen = (handlePress: () => void) => () => {
+  const createClosingHandler = (handlePress: () => void) => () => {
     onClose();
     handlePress();
   };
@@ -33,12 +33,12 @@ export const BladeMenu = ({ blade, linksToRazor, onOpenSheet, onClose }: Props) 
   const razorLinks: ButtonList = [
     {
       label: 'Open razor',
-      onPress: closeThen(() => navigation.push('ItemDetail', { itemId: razor.id })),
+      onPress: createClosingHandler(() => navigation.push('ItemDetail', { itemId: razor.id })),
     },
     {
       label: 'Shave with it',
       variant: 'primary',
-      onPress: closeThen(() => navigation.push('LogShave', toDraftWithItems([razor]))),
+      onPress: createClosingHandler(() => navigation.push('LogShave', toDraftWithItems([razor]))),
     },
   ];
 
@@ -64,7 +64,7 @@ export const BladeMenu = ({ blade, linksToRazor, onOpenSheet, onClose }: Props) 
           <MenuRow
             label={`Fresh ${formatItemName(item)}`}
             tone="mint"
-            onPress={closeThen(() => loadBlade(razor, item))}
+            onPress={createClosingHandler(() => loadBlade(razor, item))}
           />
         )}
         {isLoaded && <MenuRow label="Load another blade" onPress={() => onOpenSheet('load')} />}
@@ -76,15 +76,18 @@ export const BladeMenu = ({ blade, linksToRazor, onOpenSheet, onClose }: Props) 
         <MenuRow label="Set when to change it" onPress={() => onOpenSheet('threshold')} />
         <MenuRow
           label="Blade history"
-          onPress={closeThen(() => navigation.push('BladeHistory', { pieceId }))}
+          onPress={createClosingHandler(() => navigation.push('BladeHistory', { pieceId }))}
         />
         {isLoaded && (
-          <MenuRow label="Set aside" onPress={closeThen(() => removeBlade(pieceId, 'setAside'))} />
+          <MenuRow
+            label="Set aside"
+            onPress={createClosingHandler(() => removeBlade(pieceId, 'setAside'))}
+          />
         )}
         <MenuRow
           label="Discard"
           tone="coral"
-          onPress={closeThen(() => removeBlade(pieceId, 'discarded'))}
+          onPress={createClosingHandler(() => removeBlade(pieceId, 'discarded'))}
         />
       </View>
     </Sheet>

@@ -13,12 +13,12 @@ type Props = { blade: BladeSummary; onClose(): void };
 
 export const KeepGoingSheet = ({ blade, onClose }: Props) => {
   const { setThreshold, noRemindersButton } = useBladeReminder(blade, onClose);
-  const extendBy = (moreUses: number) => setThreshold(blade.uses + moreUses);
+  const extendThreshold = (moreUses: number) => setThreshold(blade.uses + moreUses);
 
   const quickButtons = QUICK_EXTENSIONS.map((moreUses) => ({
     label: `${moreUses} more`,
     onPress: async () => {
-      if (await extendBy(moreUses)) onClose();
+      if (await extendThreshold(moreUses)) onClose();
     },
   }));
 
@@ -29,7 +29,7 @@ export const KeepGoingSheet = ({ blade, onClose }: Props) => {
       schema={thresholdSchema}
       initialValue={SUGGESTED_EXTENSION}
       otherAction={noRemindersButton}
-      onSubmit={extendBy}
+      onSubmit={extendThreshold}
       onClose={onClose}
     >
       <Text>This blade has done {formatCount(blade.uses, 'shave')}. Remind me again after:</Text>

@@ -20,7 +20,7 @@ export const MoveBladeSheet = ({ blade, onClose }: Props) => {
     return `${formatItemName(held.item)} will be ${isDue(held) ? 'discarded' : 'set aside'}`;
   };
 
-  const moveTo = async (razor: ItemSummary) => {
+  const moveToRazor = async (razor: ItemSummary) => {
     if (await moveBlade(blade.pieceId, razor)) onClose();
   };
 
@@ -29,7 +29,7 @@ export const MoveBladeSheet = ({ blade, onClose }: Props) => {
       title="Move to which razor?"
       category="razor"
       describeItem={describeRazor}
-      onPick={moveTo}
+      onPick={moveToRazor}
       onClose={onClose}
     />
   );

@@ -24,7 +24,7 @@ export const NumberField = ({
   error,
   onChangeText,
 }: Props) => {
-  const stepBy = (step: number) =>
+  const stepValue = (step: number) =>
     onChangeText(
       String(Math.max(min, (Number.parseInt(value || (placeholder ?? ''), 10) || 0) + step)),
     );
@@ -32,7 +32,12 @@ export const NumberField = ({
   return (
     <Field label={label} hint={hint} error={error}>
       <View className="flex-row gap-2">
-        <IconButton icon="minus" label={`Decrease ${label}`} outlined onPress={() => stepBy(-1)} />
+        <IconButton
+          icon="minus"
+          label={`Decrease ${label}`}
+          outlined
+          onPress={() => stepValue(-1)}
+        />
         <Input
           aria-label={label}
           value={value}
@@ -43,7 +48,7 @@ export const NumberField = ({
           className={`min-h-control border-2 bg-panel px-3 py-0 text-center ${error ? 'border-coral' : 'border-edge'}`}
           onChangeText={onChangeText}
         />
-        <IconButton icon="plus" label={`Increase ${label}`} outlined onPress={() => stepBy(1)} />
+        <IconButton icon="plus" label={`Increase ${label}`} outlined onPress={() => stepValue(1)} />
       </View>
     </Field>
   );

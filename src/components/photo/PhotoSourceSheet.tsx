@@ -19,7 +19,7 @@ export const PhotoSourceSheet = ({ getForm, onPicked, onClose }: Props) => {
   const { runTask } = useTask();
   const [isCameraDenied, setIsCameraDenied] = useState(false);
 
-  const pickFrom = async (source: PhotoSource) => {
+  const openPicker = async (source: PhotoSource) => {
     const pick = await runTask(() => dispatch(pickPhoto(source, getForm())), {
       errorMessage: 'That picture could not be read. Try another one.',
     });
@@ -38,13 +38,13 @@ export const PhotoSourceSheet = ({ getForm, onPicked, onClose }: Props) => {
           label="Take a photo"
           icon="camera"
           variant="primary"
-          onPress={() => pickFrom('camera')}
+          onPress={() => openPicker('camera')}
         />
       )}
       <Button
         label="Choose from library"
         variant={isCameraDenied ? 'primary' : 'outline'}
-        onPress={() => pickFrom('library')}
+        onPress={() => openPicker('library')}
       />
     </Sheet>
   );

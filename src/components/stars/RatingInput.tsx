@@ -12,7 +12,7 @@ import { StarShape } from './StarShape';
 
 type Props = { value: number | null; onChange(rating: number | null): void };
 
-/** Tapping the chosen star again makes it a half. Null is "not rated", which is not 0. */
+/** A second tap on a star subtracts 0.5. Null is "not rated", which is not 0. */
 export const RatingInput = ({ value, onChange }: Props) => (
   <View>
     <View className="flex-row flex-wrap items-center justify-between">

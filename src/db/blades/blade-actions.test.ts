@@ -15,7 +15,8 @@ beforeEach(async () => {
   ({ razorR, razorS, bladeA, bladeB } = den);
 });
 
-const moveTo = (razor, { pieceId }) => den.performAction(moveBlade, { pieceId, razorId: razor.id });
+const moveToRazor = (razor, { pieceId }) =>
+  den.performAction(moveBlade, { pieceId, razorId: razor.id });
 const setAside = ({ pieceId }) =>
   den.performAction(removeBlade, { pieceId, endReason: 'setAside' });
 
@@ -23,7 +24,7 @@ describe('moving a blade', () => {
   test('carries its count, empties the old razor and sets the displaced blade aside', async () => {
     const pieceA = await den.loadBlade(razorR, bladeA, 3);
     await den.loadBlade(razorS, bladeB, 1);
-    await moveTo(razorS, pieceA);
+    await moveToRazor(razorS, pieceA);
     expect((await den.logShave(razorS)).useNumber).toBe(4);
     expect(await den.describeRazor(razorR)).toBeNull();
     expect(await den.describeSetAside()).toEqual(['B(1)']);
@@ -32,16 +33,16 @@ describe('moving a blade', () => {
   test('discards a displaced blade that was due', async () => {
     const pieceA = await den.loadBlade(razorR, bladeA, 3);
     await den.loadBlade(razorS, bladeB, 5);
-    await moveTo(razorS, pieceA);
+    await moveToRazor(razorS, pieceA);
     expect(await den.describeSetAside()).toEqual([]);
   });
 
   test('there and back leaves each blade with only its own shaves', async () => {
     const pieceA = await den.loadBlade(razorR, bladeA, 1);
-    await moveTo(razorS, pieceA);
+    await moveToRazor(razorS, pieceA);
     await den.loadBlade(razorR, bladeB, 2);
     await den.logShave(razorS);
-    await moveTo(razorR, pieceA);
+    await moveToRazor(razorR, pieceA);
     await den.logShave(razorR);
     expect(await den.describeRazor(razorR)).toBe('A(3)');
     expect(await den.describeSetAside()).toEqual(['B(2)']);
@@ -50,7 +51,7 @@ describe('moving a blade', () => {
   test('works under a clock that has been set back', async () => {
     const pieceA = await den.loadBlade(razorR, bladeA, 1);
     den.clock.advanceBy(-DAY);
-    await moveTo(razorS, pieceA);
+    await moveToRazor(razorS, pieceA);
     await den.logShave(razorS);
     expect(await den.describeRazor(razorS)).toBe('A(2)');
   });
@@ -60,7 +61,7 @@ test('a blade that was set aside goes on from its count', async () => {
   const pieceA = await den.loadBlade(razorR, bladeA, 2);
   await setAside(pieceA);
   expect(await den.describeSetAside()).toEqual(['A(2)']);
-  await moveTo(razorR, pieceA);
+  await moveToRazor(razorR, pieceA);
   expect((await den.logShave(razorR)).useNumber).toBe(3);
 });
 
@@ -94,16 +95,16 @@ describe('correcting the count', () => {
     den.clock.advanceBy(3 * DAY);
   });
 
-  const correctTo = (uses) => den.performAction(correctCount, { pieceId: piece.pieceId, uses });
+  const setCount = (uses) => den.performAction(correctCount, { pieceId: piece.pieceId, uses });
 
   test('leaves the earlier shaves as they are', async () => {
-    await correctTo(5);
+    await setCount(5);
     const next = await den.logShave(razorR);
     expect(await den.getUseNumbers([...piece.shaves, next])).toEqual([1, 2, 3, 6]);
   });
 
   test('does not count the missed shaves twice when they are backfilled', async () => {
-    await correctTo(5);
+    await setCount(5);
     const next = await den.logShave(razorR);
     const fourth = await den.logShave(razorR, { at: den.clock.now() - 2 * DAY });
     const fifth = await den.logShave(razorR, { at: den.clock.now() - DAY });
@@ -112,7 +113,7 @@ describe('correcting the count', () => {
 
   test('of a blade that is set aside leaves it there', async () => {
     await setAside(piece);
-    await correctTo(1);
+    await setCount(1);
     expect(await den.describeSetAside()).toEqual(['A(1)']);
   });
 });
@@ -153,7 +154,7 @@ test('taking out the blade that won a sync conflict does not bring the other one
 test('the stock is the last count less the fresh loads since', async () => {
   await den.loadBlade(razorR, bladeA, 1);
   await den.performAction(saveItem, { ...bladeA, stockCount: 10 });
-  await moveTo(razorS, await den.loadBlade(razorR, bladeA, 1));
+  await moveToRazor(razorS, await den.loadBlade(razorR, bladeA, 1));
   await den.performAction(loadBlade, { razorId: razorR.id, bladeId: bladeA.id, startUses: 2 });
   await den.logShave(razorR, { option: 'Fresh blade' });
   expect(await den.runQuery(getStockLeft, bladeA.id)).toBe(8);
@@ -170,7 +171,7 @@ test('the average life of a blade item counts only the blades that were used up'
 test("a razor's earlier blades are listed latest first, with their average rating", async () => {
   await den.logShave(razorR, { blade: bladeA, rating: 5 });
   await den.logShave(razorR, { rating: 4 });
-  await moveTo(razorS, await den.loadBlade(razorR, bladeB, 1));
+  await moveToRazor(razorS, await den.loadBlade(razorR, bladeB, 1));
   await den.loadBlade(razorR, bladeA);
   expect(
     await den.runQuery(listEarlierBlades, { itemId: razorR.id, category: 'razor', limit: 9 }),

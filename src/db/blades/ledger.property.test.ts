@@ -16,15 +16,15 @@ const SEED = 20270108;
 const RUN_COUNT = 120;
 const TIME_LIMIT_MS = 280_000;
 
-const pickFrom = (values, index) => values[index % values.length];
+const pickElement = (values, index) => values[index % values.length];
 
 const chooseForm = async (den, step, shaveId?) => {
-  const razor = pickFrom([den.razorR, den.razorS], step.razorIndex);
-  const blade = pickFrom([undefined, undefined, den.bladeA, den.bladeB], step.bladeIndex);
+  const razor = pickElement([den.razorR, den.razorS], step.razorIndex);
+  const blade = pickElement([undefined, undefined, den.bladeA, den.bladeB], step.bladeIndex);
   const at =
     step.hoursAgo === null && !shaveId ? null : den.clock.now() - (step.hoursAgo ?? 0) * HOUR;
   const { options } = await den.getOptions(razor, { at, blade, shaveId });
-  const option = pickFrom([undefined, undefined, ...options], step.optionIndex)?.label;
+  const option = pickElement([undefined, undefined, ...options], step.optionIndex)?.label;
   return { razor, blade, at, option, takesLaterShaves: step.flag };
 };
 
@@ -114,13 +114,13 @@ const ignoreRefusal = (error) => {
 };
 
 const pickTargets = (den, tables, { razorIndex, targetIndex }) => {
-  const piece = pickFrom(tables.pieces, targetIndex);
+  const piece = pickElement(tables.pieces, targetIndex);
   const [firstLoad, ...laterLoads] = recountFromFacts(tables).liveLoads.filter(
     ({ pieceId }) => pieceId === piece?.id,
   );
   return {
-    razorId: pickFrom([den.razorR, den.razorS], razorIndex).id,
-    shave: pickFrom(tables.shaves, targetIndex),
+    razorId: pickElement([den.razorR, den.razorS], razorIndex).id,
+    shave: pickElement(tables.shaves, targetIndex),
     piece,
     firstLoad,
     correction: laterLoads.find(({ startUses }) => startUses !== null),

@@ -4,7 +4,7 @@ import { isIn } from '../bulk-sql';
 import type { Database } from '../connection';
 import { bladeLoads, IS_LIVE_SHAVE, shaves } from '../schema';
 
-/** A deleted load counts as live while a live shave refers to it. */
+/** One phone can delete a load that another has shaved with, so a link from a live shave overrides `deleted_at`. */
 export const IS_LIVE_LOAD = sql`(
   blade_loads.deleted_at is null or exists (
     select 1 from shaves referrer

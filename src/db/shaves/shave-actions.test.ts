@@ -41,7 +41,7 @@ test('a backdated shave does not move the last used day', async () => {
   expect(await getLastUsedDay()).toBe('2027-01-06');
 });
 
-test('a shave at 20:25 on 31 January in Los Angeles stays on that day in Singapore', async () => {
+test('an evening shave in Los Angeles keeps its day when the phone is in Singapore', async () => {
   Object.assign(den.clock, {
     instant: Date.parse('2027-01-31T20:25-08:00'),
     utcOffsetMinutes: -480,

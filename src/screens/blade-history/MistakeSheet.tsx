@@ -27,11 +27,11 @@ export const MistakeSheet = ({
   const lastMove = laterLoads.at(-1)?.startUses === null ? laterLoads.at(-1) : undefined;
   const hasShaves = (loadId: string) => shaves.some(({ bladeLoadId }) => bladeLoadId === loadId);
 
-  const closeAfter = async (fix: Promise<boolean>) => {
+  const closeOnSuccess = async (fix: Promise<boolean>) => {
     if (await fix) onClose();
   };
   /** For the fixes after which this blade no longer exists. */
-  const leaveAfter = async (fix: Promise<boolean>) => {
+  const goBackOnSuccess = async (fix: Promise<boolean>) => {
     if (await fix) navigation.goBack();
   };
 
@@ -42,7 +42,7 @@ export const MistakeSheet = ({
         category="blade"
         razorFormat={blade.razor.format}
         onPick={(item) =>
-          closeAfter(
+          closeOnSuccess(
             changeBladeItem(
               { pieceId: blade.pieceId, bladeId: item.id },
               `Changed to ${formatItemName(item)}`,
@@ -89,21 +89,23 @@ export const MistakeSheet = ({
           <MenuRow
             label="I never loaded it"
             detail="Puts back the blade that it replaced"
-            onPress={() => leaveAfter(undoLoad(firstLoad.id, 'Load removed'))}
+            onPress={() => goBackOnSuccess(undoLoad(firstLoad.id, 'Load removed'))}
           />
         )}
         {canJoinEarlierBlade && shaves.length > 0 && (
           <MenuRow
             label="I never changed the blade"
             detail="Adds its shaves to the blade before it"
-            onPress={() => leaveAfter(undoBladeChange(firstLoad.id, 'Joined to the blade before'))}
+            onPress={() =>
+              goBackOnSuccess(undoBladeChange(firstLoad.id, 'Joined to the blade before'))
+            }
           />
         )}
         {lastMove && !hasShaves(lastMove.id) && (
           <MenuRow
             label="I never moved it"
             detail={`Reverses the move of ${formatDay(lastMove.loadedAt)}`}
-            onPress={() => closeAfter(undoLoad(lastMove.id, 'Move reversed'))}
+            onPress={() => closeOnSuccess(undoLoad(lastMove.id, 'Move reversed'))}
           />
         )}
         {laterLoads.map(
@@ -113,7 +115,7 @@ export const MistakeSheet = ({
                 key={id}
                 label={`Remove the correction to ${startUses}`}
                 detail={`Made ${formatDay(loadedAt)}`}
-                onPress={() => closeAfter(undoCorrection(id, 'Correction removed'))}
+                onPress={() => closeOnSuccess(undoCorrection(id, 'Correction removed'))}
               />
             ),
         )}

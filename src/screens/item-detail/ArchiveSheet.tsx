@@ -11,7 +11,7 @@ type Props = { detail: ItemDetailData; onClose(): void };
 export const ArchiveSheet = ({ detail: { item, loadedBlade }, onClose }: Props) => {
   const archiveItem = useUndoableAction(denEndpoints.archiveItem);
 
-  const archiveAs = async (reason: ArchiveReason) => {
+  const archiveWithReason = async (reason: ArchiveReason) => {
     if (await archiveItem({ itemId: item.id, reason }, describeArchived(reason))) onClose();
   };
 
@@ -20,7 +20,7 @@ export const ArchiveSheet = ({ detail: { item, loadedBlade }, onClose }: Props) 
       title="Why archive it?"
       actions={ARCHIVE_REASONS.map((reason) => ({
         label: ARCHIVE_REASON_LABELS[reason],
-        onPress: () => archiveAs(reason),
+        onPress: () => archiveWithReason(reason),
       }))}
       onClose={onClose}
     >

@@ -33,7 +33,7 @@ export const RollForm = ({ slots }: Props) => {
   const toggleLock = (slot: Category) =>
     setLock(slot, locks[slot] === undefined ? getRolledItem(slot) : undefined);
 
-  const lockTo = (slot: Category, item: ItemSummary | null) => {
+  const lockSlot = (slot: Category, item: ItemSummary | null) => {
     setLock(slot, item);
     // The roll on screen no longer honours the locks.
     setRoll(null);
@@ -87,8 +87,8 @@ export const RollForm = ({ slots }: Props) => {
         <ItemPicker
           title={`Lock ${getCategoryNoun(pickerSlot)}`}
           category={pickerSlot}
-          otherAction={{ label: 'Leave out', onPress: () => lockTo(pickerSlot, null) }}
-          onPick={(item) => lockTo(pickerSlot, item)}
+          otherAction={{ label: 'Leave out', onPress: () => lockSlot(pickerSlot, null) }}
+          onPick={(item) => lockSlot(pickerSlot, item)}
           onClose={() => setPickerSlot(null)}
         />
       )}
