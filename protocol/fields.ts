@@ -47,3 +47,7 @@ export const ratingSchema = z
   .min(0, RATING_ERROR)
   .max(MAX_RATING, RATING_ERROR)
   .multipleOf(0.5, RATING_ERROR);
+
+/** An item's tags, as ids or as labels. */
+export const createTagListSchema = (tagSchema: z.ZodType<string, string>) =>
+  z.array(tagSchema).max(MAX_TAGS_PER_ITEM, `Use at most ${MAX_TAGS_PER_ITEM} tags`);

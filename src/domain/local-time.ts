@@ -9,7 +9,7 @@ export type LocalDay = string;
 /** A calendar month as YYYY-MM. */
 export type LocalMonth = string;
 
-const toWallClockIso = (instant: number, utcOffsetMinutes: number) =>
+export const toWallClockIso = (instant: number, utcOffsetMinutes: number) =>
   new Date(instant + utcOffsetMinutes * millisecondsInMinute).toISOString();
 
 export const toLocalDay = (instant: number, utcOffsetMinutes: number): LocalDay =>

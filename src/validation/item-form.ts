@@ -2,9 +2,9 @@ import {
   aggressionSchema,
   CATEGORIES,
   countSchema,
+  createTagListSchema,
   FORMATS,
   idSchema,
-  MAX_TAGS_PER_ITEM,
   nameSchema,
   notesSchema,
   photoKeySchema,
@@ -33,7 +33,7 @@ export const itemFormSchema = quickAddFormSchema.extend({
   stockCount: toOptionalTypedNumber(countSchema),
   rating: ratingSchema.nullable(),
   scentCategory: z.enum(SCENT_CATEGORIES).nullable(),
-  tags: z.array(tagLabelSchema).max(MAX_TAGS_PER_ITEM, `Use at most ${MAX_TAGS_PER_ITEM} tags`),
+  tags: createTagListSchema(tagLabelSchema),
   /** A tag that was typed but not yet added. Saving adds it. */
   newTag: z
     .string()

@@ -1,5 +1,5 @@
 import type { BladeLoadRecord, ShaveRecord } from '@third-pass/protocol';
-import { and, eq, ne } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type { BladeFacts } from '../../domain/blades/facts';
 import { listBladeOptions } from '../../domain/blades/options';
 import { formatItemName } from '../../domain/items';
@@ -16,8 +16,8 @@ import {
   findLiveLoad,
   findReplacedLoad,
   findUpcomingLoad,
+  IS_IN_USE,
   LATEST_INSTANT,
-  readPiece,
 } from './find-loads';
 
 /** Beyond these most recent ones, a used blade can be moved from the razor's own screen. */
@@ -63,14 +63,13 @@ const listUsedBlades = async (
   razorId: string,
   bladeId: string,
 ) => {
-  const isUsable = and(eq(bladePieces.bladeId, bladeId), ne(bladePieces.state, 'discarded'));
+  const isUsable = and(eq(bladePieces.bladeId, bladeId), IS_IN_USE);
   const summaries = await listBladeSummaries(context, isUsable, MAX_USED_BLADES);
   const usedBlades: BladeFacts['usedBlades'] = [];
   for (const summary of summaries) {
-    const { pieceId } = summary;
-    const piece = await readPiece(context, pieceId);
+    const { pieceId, loadId } = summary;
     usedBlades.push({
-      ...(await countLoad(context, shave, await readRecord(context, 'bladeLoad', piece.loadId))),
+      ...(await countLoad(context, shave, await readRecord(context, 'bladeLoad', loadId))),
       location: describeLocation(summary, razorId),
       canMove: await canMoveAt(context, {
         pieceId,

@@ -1,10 +1,10 @@
 import { and, avg, count, desc, eq, gt, gte, ne, notInArray } from 'drizzle-orm';
 import type { QueryContext } from '../context';
 import { readRecord } from '../records';
-import { bladePieces, IS_LIVE_ITEM, items } from '../schema';
+import { bladePieces, IS_ACTIVE_ITEM, items } from '../schema';
 import { itemSummaryColumns } from '../summaries';
 import { listBladeSummaries } from './blade-summary';
-import { IS_LOADED } from './find-loads';
+import { IS_IN_USE, IS_LOADED } from './find-loads';
 
 const HOME_BLADE_COUNT = 3;
 
@@ -30,9 +30,7 @@ export const getHomeBlades = async (context: QueryContext) => ({
     .orderBy(desc(items.lastUsedAt)),
 });
 
-/** Every blade that is in a razor or set aside. */
-export const listBladesInUse = (context: QueryContext) =>
-  listBladeSummaries(context, ne(bladePieces.state, 'discarded'));
+export const listBladesInUse = (context: QueryContext) => listBladeSummaries(context, IS_IN_USE);
 
 export const listEmptyRazors = ({ db }: QueryContext) =>
   db
@@ -41,8 +39,7 @@ export const listEmptyRazors = ({ db }: QueryContext) =>
     .where(
       and(
         eq(items.category, 'razor'),
-        eq(items.status, 'active'),
-        IS_LIVE_ITEM,
+        IS_ACTIVE_ITEM,
         ne(items.format, 'straight'),
         notInArray(
           items.id,
@@ -89,7 +86,7 @@ export const getBladeItemUsage = async (context: QueryContext, bladeId: string) 
     .where(and(isThisItem, eq(bladePieces.state, 'discarded'), gt(bladePieces.uses, 0)))
     .get();
   return {
-    inUse: await listBladeSummaries(context, and(isThisItem, ne(bladePieces.state, 'discarded'))),
+    inUse: await listBladeSummaries(context, and(isThisItem, IS_IN_USE)),
     usedUpCount: usedUp?.count ?? 0,
     averageUses: usedUp?.averageUses ?? null,
     stockLeft: await getStockLeft(context, bladeId),

@@ -19,6 +19,7 @@ export const listBladeSummaries = (
   db
     .select({
       pieceId: bladePieces.id,
+      loadId: bladePieces.loadId,
       state: bladePieces.state,
       uses: bladePieces.uses,
       threshold: bladePieces.threshold,

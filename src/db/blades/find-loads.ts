@@ -1,6 +1,6 @@
 import type { BladeLoadRecord } from '@third-pass/protocol';
 import { millisecondsInHour } from 'date-fns/constants';
-import { and, desc, eq, getTableColumns, gt, lte, or, sql } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, gt, lte, ne, or, sql } from 'drizzle-orm';
 import { RefusalError } from '../../domain/errors';
 import type { QueryContext } from '../context';
 import { IS_LIVE_LOAD, readLedger } from '../derived/read-ledgers';
@@ -15,6 +15,8 @@ const LOOKAHEAD_MS = 48 * millisecondsInHour;
 const HAS_DURATION = sql`${bladeLoads.removedAt} is not ${bladeLoads.loadedAt}`;
 
 export const IS_LOADED = eq(bladePieces.state, 'loaded');
+/** In a razor or set aside. */
+export const IS_IN_USE = ne(bladePieces.state, 'discarded');
 
 export const readPiece = async ({ db }: QueryContext, pieceId: string) => {
   const piece = await db.select().from(bladePieces).where(eq(bladePieces.id, pieceId)).get();

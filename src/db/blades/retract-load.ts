@@ -1,7 +1,6 @@
 import type { BladeLoadRecord } from '@third-pass/protocol';
 import type { Transaction } from '../context';
 import { readLedger } from '../derived/read-ledgers';
-import { recomputeDerived } from '../derived/recompute-derived';
 import { deleteRecord, readRecord, updateRecord } from '../records';
 import { findNextLoad, findResumableLoad } from './find-loads';
 
@@ -43,6 +42,5 @@ export const retractLoad = async (tx: Transaction, load: BladeLoadRecord) => {
     await updateRecord(tx, 'bladeLoad', source.id, { threshold, remindersOff, ...end });
   }
 
-  await recomputeDerived(tx);
   return true;
 };

@@ -1,6 +1,6 @@
 import type { Category } from '@third-pass/protocol';
 import { and, eq, ne, or } from 'drizzle-orm';
-import { CATEGORY_LABELS } from '../../domain/categories';
+import { getCategoryNoun } from '../../domain/categories';
 import { RefusalError } from '../../domain/errors';
 import { foldText } from '../../domain/fold-text';
 import { formatItemName } from '../../domain/items';
@@ -34,7 +34,7 @@ export const findDuplicate = async ({ db }: QueryContext, item: ItemIdentity) =>
 export const assertUnique = async (context: QueryContext, item: ItemIdentity) => {
   const duplicate = await findDuplicate(context, item);
   if (!duplicate) return;
-  const list = `${duplicate.status === 'archived' ? 'archived ' : ''}${CATEGORY_LABELS[item.category].plural.toLowerCase()}`;
+  const list = `${duplicate.status === 'archived' ? 'archived ' : ''}${getCategoryNoun(item.category, 'plural')}`;
   throw new RefusalError(`${formatItemName(duplicate)} is already among your ${list}.`, 'name');
 };
 

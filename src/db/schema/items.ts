@@ -5,7 +5,7 @@ import {
   ITEM_STATUSES,
   SCENT_CATEGORIES,
 } from '@third-pass/protocol';
-import { isNull, sql } from 'drizzle-orm';
+import { and, eq, isNull, sql } from 'drizzle-orm';
 import { index, integer, primaryKey, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { createSyncedColumns } from './synced-columns';
 
@@ -90,3 +90,4 @@ export const matchPairs = sqliteTable(
 );
 
 export const IS_LIVE_ITEM = isNull(items.deletedAt);
+export const IS_ACTIVE_ITEM = and(eq(items.status, 'active'), IS_LIVE_ITEM);

@@ -8,10 +8,8 @@ import { groupBy } from '../../utils/collections';
 import { IS_LOADED } from '../blades/find-loads';
 import { isIn } from '../bulk-sql';
 import type { QueryContext } from '../context';
-import { bladePieces, IS_LIVE_ITEM, items, shaveItems } from '../schema';
+import { bladePieces, IS_ACTIVE_ITEM, items, shaveItems } from '../schema';
 import { itemSummaryColumns, type ItemSummary } from '../summaries';
-
-const IS_ACTIVE_ITEM = and(eq(items.status, 'active'), IS_LIVE_ITEM);
 
 /** The categories that have something to draw, or null without a razor and a soap. */
 export const listRollSlots = async ({ db }: QueryContext): Promise<Category[] | null> => {

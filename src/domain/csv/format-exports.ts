@@ -1,9 +1,8 @@
 import { CATEGORIES, type Category, type ItemRecord } from '@third-pass/protocol';
-import { millisecondsInMinute } from 'date-fns/constants';
 import { compareStrings } from '../../utils/collections';
 import { SLOT_ORDER, SOFTWARE } from '../categories';
 import { formatItemName } from '../items';
-import { toLocalTime } from '../local-time';
+import { toLocalTime, toWallClockIso } from '../local-time';
 import { joinList, normalizeName } from './cell-text';
 import { EXPORT_COLUMNS } from './fields';
 import { createItemIndex } from './item-names';
@@ -22,7 +21,7 @@ type DenItem = Omit<ItemRecord, 'tagIds'> & {
 
 /** ISO 8601 to the second, at the offset where the shave happened: 2027-01-08T07:12:00-08:00. */
 const formatInstant = (instant: number, utcOffsetMinutes: number) => {
-  const wallClock = new Date(instant + utcOffsetMinutes * millisecondsInMinute).toISOString();
+  const wallClock = toWallClockIso(instant, utcOffsetMinutes);
   const sign = utcOffsetMinutes < 0 ? '-' : '+';
   return `${wallClock.slice(0, 19)}${sign}${toLocalTime(0, Math.abs(utcOffsetMinutes))}`;
 };

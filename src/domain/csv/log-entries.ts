@@ -1,5 +1,6 @@
 import type { Area, Category, ShaveRecord } from '@third-pass/protocol';
 import { sortBySlot } from '../categories';
+import { findSlotItem } from '../shaves';
 import type { ItemResolver, LogItem } from './item-resolver';
 import type { Gear } from './read-gear';
 
@@ -17,8 +18,7 @@ export type LogEntry = Gear &
 export const UNKNOWN_RAZOR_NAME = 'Unknown razor';
 export const UNKNOWN_BLADE_NAME = 'Unknown blade';
 
-export const getSlotItem = ({ items }: Gear, slot: Category) =>
-  items.find((link) => link.slot === slot)?.item;
+export const getSlotItem = ({ items }: Gear, slot: Category) => findSlotItem(items, slot)?.item;
 
 /**
  * Whether rows of the same date run from newest to oldest. They follow the direction of the dates,

@@ -1,6 +1,7 @@
 import type { ShaveRecord } from '@third-pass/protocol';
 import { millisecondsInMinute, minutesInDay } from 'date-fns/constants';
 import { groupBy } from '../../utils/collections';
+import type { ShaveTime } from '../shaves';
 import type { ImportOptions } from './import-options';
 import type { LogEntry } from './log-entries';
 import { forEachWithProgress, scaleProgress, type ProgressListener } from './progress';
@@ -17,7 +18,6 @@ type MatchInput = {
   editedItemIds: ReadonlySet<string>;
   defaults: Pick<ImportOptions, 'area' | 'passes'>;
 };
-type ShaveTime = Pick<ShaveRecord, 'performedAt' | 'utcOffsetMinutes'>;
 
 const DETAILS = ['area', 'setting', 'passes', 'rating', 'notes'] as const;
 /** Bounds the pairwise comparison when thousands of shaves share a day. */

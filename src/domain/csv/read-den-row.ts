@@ -1,13 +1,12 @@
 import {
   aggressionSchema,
-  MAX_TAGS_PER_ITEM,
+  createTagListSchema,
   nameSchema,
   notesSchema,
   shortTextSchema,
   tagLabelSchema,
   type Category,
 } from '@third-pass/protocol';
-import { z } from 'zod';
 import { groupBy } from '../../utils/collections';
 import { RefusalError } from '../errors';
 import { foldText } from '../fold-text';
@@ -28,9 +27,7 @@ export type DenEntry = {
 
 type Defaults = { category: Category | null; ratingScale: number };
 
-const tagListSchema = z
-  .array(tagLabelSchema)
-  .max(MAX_TAGS_PER_ITEM, `Use at most ${MAX_TAGS_PER_ITEM} tags`);
+const tagListSchema = createTagListSchema(tagLabelSchema);
 
 const readItemName = (reader: TableReader, row: TableRow) => {
   const cell = reader.readCell(row, 'name');

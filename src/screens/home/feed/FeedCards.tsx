@@ -1,8 +1,6 @@
 import { View } from 'react-native';
 import { Text } from '../../../components';
-import { useServices, useToday } from '../../../hooks';
-import { getLocalDay } from '../../../services/clock/clock';
-import { formatShortDay } from '../../../utils/format';
+import { useDayFormat } from '../../../hooks';
 import type { FeedCache } from '../../../validation/feed-cache';
 import { FeedMessage } from './FeedMessage';
 import { FeedTile } from './FeedTile';
@@ -10,8 +8,7 @@ import { FeedTile } from './FeedTile';
 type Props = { cache: FeedCache };
 
 export const FeedCards = ({ cache: { cards, fetchedAt } }: Props) => {
-  const { clock } = useServices();
-  const today = useToday();
+  const formatDay = useDayFormat();
   return (
     <>
       {cards.length === 0 ? (
@@ -26,7 +23,7 @@ export const FeedCards = ({ cache: { cards, fetchedAt } }: Props) => {
         </View>
       )}
       <Text tone="sage" size="small">
-        Last updated {formatShortDay(getLocalDay(clock, fetchedAt), today)}
+        Last updated {formatDay(fetchedAt)}
       </Text>
     </>
   );
